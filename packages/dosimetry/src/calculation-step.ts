@@ -1,0 +1,89 @@
+import { sumValues } from './arithmetic';
+import { formatInput, RELIABLE_DIGIT_COUNT, roundToSignificantDigits } from './format/format-number';
+import { formatQuantity, type QuantityKind } from './format/format-quantity';
+
+/** One line of working, read as `symbol = expression = result`. `M_T` marks a subscript. */
+export interface CalculationStep {
+  description: string;
+  symbol: string;
+  expression: string;
+  result: string;
+}
+
+export interface Calculation {
+  value: number;
+  step: CalculationStep;
+}
+
+type MappedOperands<Operands, Value> = { [Index in keyof Operands]: Value };
+
+interface Formula<Operands extends readonly number[]> {
+  description: string;
+  symbol: string;
+  kind: QuantityKind;
+  /** Results of earlier steps. Only these are rounded in the printed expression; inputs print whole. */
+  operands: Operands;
+  calculate: (...operands: MappedOperands<Operands, number>) => number;
+  formatExpression: (...operands: MappedOperands<Operands, string>) => string;
+}
+
+const MIN_OPERAND_DIGIT_COUNT = 5;
+
+function mapOperands<Operands extends readonly number[], Value>(
+  operands: Operands,
+  transform: (operand: number) => Value,
+): MappedOperands<Operands, Value> {
+  return operands.map(transform) as MappedOperands<Operands, Value>;
+}
+
+function getLastDigitValue(result: string): number {
+  const decimalCount = /\.(\d+)/.exec(result)?.[1]?.length ?? 0;
+  return 10 ** -decimalCount;
+}
+
+/**
+ * Returns the unrounded value of a formula together with its printed step. The operands get the fewest
+ * significant digits (5 or more) with which the printed line reproduces the printed result.
+ */
+export function evaluateFormula<const Operands extends readonly number[]>(
+  formula: Formula<Operands>,
+): Calculation {
+  const { description, symbol, kind, operands, calculate, formatExpression } = formula;
+  const value = calculate(...mapOperands(operands, (operand) => operand));
+  const result = formatQuantity(value, kind);
+  const maxError = getLastDigitValue(result) / 2;
+
+  let digitCount = MIN_OPERAND_DIGIT_COUNT;
+  const roundOperand = (operand: number): number => roundToSignificantDigits(operand, digitCount);
+  const isReproducible = (): boolean =>
+    Math.abs(calculate(...mapOperands(operands, roundOperand)) - value) < maxError;
+  while (digitCount < RELIABLE_DIGIT_COUNT && !isReproducible()) {
+    digitCount += 1;
+  }
+
+  const expression = formatExpression(
+    ...mapOperands(operands, (operand) => formatInput(roundOperand(operand))),
+  );
+  return { value, step: { description, symbol, expression, result } };
+}
+
+/** The sum of activities. A sum of one term has no step. */
+export function sumActivities(
+  activitiesGBq: number[],
+  symbol: string,
+  description: string,
+): { value: number; steps: CalculationStep[] } {
+  const { value, step } = evaluateFormula({
+    description,
+    symbol,
+    kind: 'GBq',
+    operands: activitiesGBq,
+    calculate: (...terms) => sumValues(terms),
+    formatExpression: (...terms) => terms.join(' + '),
+  });
+  return { value, steps: activitiesGBq.length > 1 ? [step] : [] };
+}
+
+export function formatStep({ symbol, expression, result }: CalculationStep): string {
+  return `${symbol} = ${expression} = ${result}`;
+}

@@ -1,0 +1,18 @@
+import { getLungWarnings } from '../warnings/lung-warnings';
+import type { Warning } from '../warnings/warning';
+import { calculateCaseTotal, type CaseTotal } from './calculate-case-total';
+import { calculateTerritory, type TerritoryResult } from './calculate-territory';
+import { assertPlanInput, type PlanInput } from './plan-input';
+
+export interface Plan extends CaseTotal {
+  input: PlanInput;
+  territories: TerritoryResult[];
+  warnings: Warning[];
+}
+
+export function calculatePlan(input: PlanInput): Plan {
+  assertPlanInput(input);
+  const territories = input.territories.map((territory) => calculateTerritory(territory, input));
+  const total = calculateCaseTotal(territories, input);
+  return { ...total, input, territories, warnings: getLungWarnings(input, { planned: total }) };
+}
