@@ -36,6 +36,11 @@ export const PRODUCT_CONSTANTS = {
   },
 } as const;
 
+export function getDefaultSchedule(product: Product): CalibrationSchedule {
+  const { calibrationTime, calibrationTimeZone } = PRODUCT_CONSTANTS[product];
+  return { time: calibrationTime, timeZone: calibrationTimeZone };
+}
+
 /** 3 to 20 GBq in 0.5 GBq steps. Not confirmed against labeling. */
 export const CUSTOM_GLASS_VIAL_SIZES_GBQ: readonly number[] = Array.from(
   { length: 35 },

@@ -18,7 +18,12 @@ export {
   getLocalTime,
   isSundayDate,
 } from './time/calendar';
-export { calculateDecayFactor, calculateDecayOverHours, isPlausibleInterval } from './time/decay';
+export {
+  calculateDecayFactor,
+  calculateDecayOverHours,
+  evaluateDecayFactor,
+  isPlausibleInterval,
+} from './time/decay';
 export {
   addElapsedHours,
   calculateElapsedHours,
@@ -32,7 +37,7 @@ export { calculatePlan, type Plan } from './plan/calculate-plan';
 export { calculateTerritory, type TerritoryResult } from './plan/calculate-territory';
 export type { PlanInput, TerritoryInput } from './plan/plan-input';
 
-export type { CompartmentDose, Delivery } from './order/calculate-delivery';
+export { listPlannedDoses, type CompartmentDose, type Delivery } from './order/calculate-delivery';
 export * from './order/calculate-treatment-window';
 export type { Deviation, Severity } from './order/deviation';
 export { evaluateOrder, type OrderResult } from './order/evaluate-order';

@@ -1,0 +1,29 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'p-limit',
+  'yocto-queue',
+];
+
+module.exports = {
+  // The first test of a run with a cold cache compiles the whole app.
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup-tests.tsx'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  })),
+};

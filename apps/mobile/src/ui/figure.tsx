@@ -1,0 +1,20 @@
+import { Fragment, type ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+import { Text, type TextProps } from './text';
+
+/** A number and its unit in the monospaced face, with the narrower spaces of the text face. */
+export function Figure({
+  children,
+  ...props
+}: Omit<TextProps, 'children'> & { children: string }): ReactNode {
+  return (
+    <Text font="mono-semibold" {...props}>
+      {children.split(' ').map((word, index) => (
+        <Fragment key={index}>
+          {index > 0 && <NativeText className="font-regular"> </NativeText>}
+          {word}
+        </Fragment>
+      ))}
+    </Text>
+  );
+}

@@ -1,0 +1,27 @@
+import { splitSubscripts } from '@yttria/dosimetry';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text, type TextProps } from './text';
+
+const SUBSCRIPT_STYLE = { transform: [{ translateY: 4 }] };
+
+/** Text in which `M_T` is set as M with the subscript T. `children` follow the formula on the same line. */
+export function FormulaText({ formula, children, ...props }: TextProps & { formula: string }): ReactNode {
+  return (
+    <Text {...props}>
+      {splitSubscripts(formula).map(({ text, isSubscript }, index) =>
+        isSubscript ? (
+          // Nested text cannot leave the baseline, but an inline view can.
+          <View key={index} style={SUBSCRIPT_STYLE}>
+            <Text variant="small" font={props.font} color={props.color} className="leading-3">
+              {text}
+            </Text>
+          </View>
+        ) : (
+          text
+        ),
+      )}
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { FONT_FAMILIES, PALETTES, RADII, SIZES, TYPE_SCALE, type Palette } from './src/ui/tokens';
+
+function mapValues<Input, Output>(
+  record: Record<string, Input>,
+  transform: (value: Input, name: string) => Output,
+): Record<string, Output> {
+  return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, transform(value, name)]));
+}
+
+function createColorVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]));
+}
+
+export default {
+  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module typings
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: { transparent: 'transparent', ...mapValues(PALETTES.light, (_, name) => `var(--color-${name})`) },
+    fontFamily: FONT_FAMILIES,
+    fontSize: mapValues(TYPE_SCALE, ({ fontSize, lineHeight }): [string, string] => [
+      `${fontSize}px`,
+      `${lineHeight}px`,
+    ]),
+    letterSpacing: { overline: '0.4px', figure: '-0.3px', display: '-1.5px' },
+    extend: {
+      borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+      borderWidth: { 3: '3px' },
+      spacing: mapValues(SIZES, (size) => `${size}px`),
+    },
+  },
+  // Each weight is its own font family, so `font-bold` must select a family and not a weight.
+  corePlugins: { fontWeight: false },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': createColorVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
