@@ -1,0 +1,1 @@
+export { CalculateScreen as default } from '../../src/features/calculate/calculate-screen';

@@ -1,0 +1,1 @@
+export { AssayScreen as default } from '../../../src/features/assay/assay-screen';

@@ -1,0 +1,1 @@
+export { LungMassScreen as default } from '../src/features/settings/lung-mass-screen';

@@ -1,0 +1,1 @@
+export { GlassScreen as default } from '../../src/features/vials/glass/glass-screen';

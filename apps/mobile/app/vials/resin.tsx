@@ -1,0 +1,1 @@
+export { ResinScreen as default } from '../../src/features/vials/resin/resin-screen';

@@ -1,0 +1,123 @@
+import { evaluateCase, evaluateTreatmentCheck, getCaseWarnings, listAssayItems } from '@yttria/dosimetry';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { Case } from '../../store/cases/case-schema';
+import { saveAssays } from '../../store/cases/case-thunks';
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/button';
+import { ChipScroller } from '../../ui/chip-scroller';
+import { useConfirm } from '../../ui/confirm-sheet';
+import { Footer } from '../../ui/footer';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { useShowToast } from '../../ui/toast';
+import { CaseGate } from '../cases/case-gate';
+import { goBack } from '../shared/navigation';
+import { getLimitGroup, listCheckGroups } from '../shared/step-groups';
+import { UnavailableScreen } from '../shared/unavailable-screen';
+import { useIsResultCompact } from '../shared/use-is-result-compact';
+import { WarningList } from '../shared/warning-list';
+import { WorkingCard } from '../shared/working-card';
+import { SAVE_ERROR_MESSAGES } from '../shared/write-error-messages';
+import { AfterTreatmentCard, BeforeTreatmentCard } from './assay-fields';
+import { AssayResultCard, DeliveredDoses } from './assay-result';
+import { ReadingFindings } from './reading-findings';
+import { useAssayForms } from './use-assay-forms';
+
+function useConfirmLeave(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: 'Leave without saving?',
+      message: 'The readings you entered have not been saved.',
+      confirmLabel: 'Discard readings',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+}
+
+function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const isCompact = useIsResultCompact();
+  const { plan, order } = useMemo(() => evaluateCase(savedCase), [savedCase]);
+  const { entries, assays, invalidEntry, hasUnsavedChanges } = useAssayForms(
+    savedCase,
+    order ? listAssayItems(order) : [],
+  );
+  const [selectedId, setSelectedId] = useState(entries[0]?.item.id);
+  useConfirmLeave(hasUnsavedChanges);
+
+  const entry = entries.find(({ item }) => item.id === selectedId);
+  if (!order || !entry) {
+    return (
+      <UnavailableScreen
+        headerTitle="Treatment-day check"
+        title="No vials to check"
+        message="This case has no saved vial order yet."
+        destination="Cases"
+      />
+    );
+  }
+
+  const check = evaluateTreatmentCheck({ plan, order, treatmentAt: savedCase.treatmentAt, assays });
+  const result = { plan, order, check, warnings: getCaseWarnings(plan, order, check) };
+  const checkedItem = check?.items.find(({ id }) => id === selectedId);
+
+  async function saveCheck(): Promise<void> {
+    if (invalidEntry) {
+      setSelectedId(invalidEntry.item.id);
+      showToast({ kind: 'error', message: `Not saved: correct the entry for ${invalidEntry.item.name}.` });
+      return;
+    }
+    const saveResult = await dispatch(saveAssays(savedCase.id, assays));
+    showToast(
+      saveResult === 'written'
+        ? { kind: 'success', message: 'Check saved' }
+        : { kind: 'error', message: SAVE_ERROR_MESSAGES[saveResult] },
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title="Treatment-day check" onBack={goBack} />}
+      pinned={<AssayResultCard result={result} item={entry.item} isCompact={isCompact} />}
+      footer={
+        <Footer>
+          <Button label="Save check" state={hasUnsavedChanges ? 'enabled' : 'disabled'} onPress={saveCheck} />
+        </Footer>
+      }
+    >
+      {entries.length > 1 && (
+        <ChipScroller
+          accessibleName="Vial or draw"
+          options={entries.map(({ item, assay }) => ({
+            value: item.id,
+            label: item.name,
+            isDone: assay !== null,
+          }))}
+          doneDescription="measured"
+          value={entry.item.id}
+          onChange={setSelectedId}
+        />
+      )}
+      <BeforeTreatmentCard entry={entry} savedCase={savedCase} />
+      {checkedItem && <ReadingFindings item={checkedItem} />}
+      <AfterTreatmentCard key={entry.item.id} entry={entry} savedCase={savedCase} />
+      <DeliveredDoses result={result} item={entry.item} />
+      <WarningList warnings={result.warnings} />
+      <WorkingCard groups={check ? [...listCheckGroups(check), getLimitGroup(result.warnings)] : []} />
+    </Screen>
+  );
+}
+
+export function AssayScreen(): ReactNode {
+  return <CaseGate Content={TreatmentDayCheck} />;
+}

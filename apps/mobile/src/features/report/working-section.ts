@@ -1,0 +1,107 @@
+import {
+  calculateDecayOverHours,
+  formatDate,
+  formatFixed,
+  formatStep,
+  formatValue,
+  HALF_LIFE_HOURS,
+  splitSubscripts,
+  type CalculationStep,
+  type GlassOrderResult,
+} from '@yttria/dosimetry';
+import escapeHtml from 'escape-html';
+import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
+import { getLimitGroup, listCaseGroups, listPlanGroups, type StepGroup } from '../shared/step-groups';
+import { createHeading, createParagraph, joinBlocks, type Block } from './report-blocks';
+import type { ReportContext } from './report-context';
+import { getContentWidthPx, type ReportLayout } from './report-layouts';
+import { COLUMN_GAP_PX } from './report-styles';
+
+function renderStep(step: CalculationStep): string {
+  return splitSubscripts(formatStep(step))
+    .map(({ text, isSubscript }) => (isSubscript ? `<sub>${text}</sub>` : text))
+    .join('');
+}
+
+function renderInlineGroup({ title, steps }: StepGroup): string {
+  return `<b>${escapeHtml(title)}</b> ${steps.map(renderStep).join('; ')}.`;
+}
+
+function createListedGroup({ title, steps }: StepGroup, layout: ReportLayout, widthPx?: number): Block {
+  return joinBlocks(
+    [`<b>${escapeHtml(title)}</b>`, ...steps.map(renderStep)].map((line) =>
+      createParagraph(line, layout, widthPx),
+    ),
+  );
+}
+
+/** Splits the groups where the two columns are most even. iOS does not print CSS columns reliably. */
+function createTwoColumns(groups: StepGroup[], layout: ReportLayout): Block[] {
+  const blocks = groups.map((group) =>
+    createListedGroup(group, layout, (getContentWidthPx(layout) - COLUMN_GAP_PX) / 2),
+  );
+  const splits = blocks.map((_, index) => {
+    const [left, right] = [joinBlocks(blocks.slice(0, index + 1)), joinBlocks(blocks.slice(index + 1))];
+    return {
+      html: `<div class="columns"><div>${left.html}</div><div>${right.html}</div></div>`,
+      heightPx: Math.max(left.heightPx, right.heightPx),
+    };
+  });
+  const shortestSplit = minBy(splits, (split) => split.heightPx);
+  return shortestSplit ? [shortestSplit] : [];
+}
+
+function describeGlassDecay(order: GlassOrderResult): string {
+  const factors = order.deliveries
+    .flatMap((delivery) => delivery.vials)
+    .map(
+      ({ calibrationAt, elapsedHours }) =>
+        `${formatDate(calibrationAt, 'dayMonth')} (${formatFixed(elapsedHours, 2)} h) ${formatValue(calculateDecayOverHours(elapsedHours), 'factor')}`,
+    );
+  return (
+    '<b>Vials</b> Activity = size × decay; dose = target dose × activity / required activity; ' +
+    `decay = exp(−ln 2 × t / ${HALF_LIFE_HOURS} h): ${uniq(factors).join('; ')}.`
+  );
+}
+
+/** The plan's steps in full, as one paragraph. The steps that repeat for every vial are stated as a rule. */
+function listCondensedBlocks({ plan, order, warnings, layout }: ReportContext): Block[] {
+  const groups = [
+    ...listPlanGroups(plan),
+    { title: 'Order', steps: order?.steps ?? [] },
+    getLimitGroup(warnings),
+  ];
+  const paragraphs = [
+    groups
+      .filter((group) => group.steps.length > 0)
+      .map(renderInlineGroup)
+      .join(' '),
+  ];
+  if (order) {
+    paragraphs.push(
+      order.product === 'glass'
+        ? describeGlassDecay(order)
+        : '<b>Draws</b> Volume = the territory’s activity / activity per mL.',
+    );
+  }
+  return paragraphs.map((html) => createParagraph(html, layout));
+}
+
+function listFullBlocks(context: ReportContext): Block[] {
+  const { layout } = context;
+  const groups = listCaseGroups(context).filter((group) => group.steps.length > 0);
+  switch (layout.workingColumnCount) {
+    case 0:
+      return groups.map((group) => createParagraph(renderInlineGroup(group), layout));
+    case 1:
+      return groups.map((group) => createListedGroup(group, layout));
+    case 2:
+      return createTwoColumns(groups, layout);
+  }
+}
+
+export function createWorkingSection(context: ReportContext): Block {
+  const blocks = context.layout.hasVialSteps ? listFullBlocks(context) : listCondensedBlocks(context);
+  return joinBlocks([createHeading('Working', context.layout), ...blocks]);
+}

@@ -1,0 +1,75 @@
+import { formatDose, hasDangerWarning } from '@yttria/dosimetry';
+import type { ReactNode } from 'react';
+import type { FieldName } from '../../store/draft/draft-schema';
+import {
+  selectPlan,
+  selectTerritoryDraft,
+  selectTerritoryResult,
+  selectValidatedDraft,
+  selectValidatedTerritory,
+  selectWarnings,
+} from '../../store/draft/draft-selectors';
+import { useAppSelector } from '../../store/hooks';
+import { ResultCard } from '../../ui/result-card';
+import { formatProblem } from '../calculate/draft-problem';
+import { formatActivityResult } from '../shared/format-labels';
+import { getLimitGroup } from '../shared/step-groups';
+import { useIsResultCompact } from '../shared/use-is-result-compact';
+import { WorkingCard } from '../shared/working-card';
+
+export function TerritoryResult({
+  id,
+  onRequestFocus,
+}: {
+  id: string;
+  onRequestFocus: (fieldName: FieldName) => void;
+}): ReactNode {
+  const isCompact = useIsResultCompact();
+  const model = useAppSelector((state) => selectTerritoryDraft(state, id)?.model);
+  const result = useAppSelector((state) => selectTerritoryResult(state, id));
+  const lungDoseGy = useAppSelector((state) => selectPlan(state)?.lungDoseGy);
+  const problem = useAppSelector(
+    (state) => selectValidatedTerritory(state, id)?.problem ?? selectValidatedDraft(state).problem,
+  );
+  const isDanger = useAppSelector((state) => hasDangerWarning(selectWarnings(state)));
+
+  const liverDoses =
+    model === 'partition'
+      ? [
+          { label: 'Tumour', doseGy: result?.tumourDoseGy },
+          { label: 'Normal tissue', doseGy: result?.normalDoseGy },
+        ]
+      : [{ label: 'Territory dose', doseGy: result?.targetDoseGy }];
+  const details = [...liverDoses, { label: 'Lung (case)', doseGy: lungDoseGy }].map(({ label, doseGy }) => ({
+    label,
+    value: typeof doseGy === 'number' ? formatDose(doseGy) : null,
+  }));
+
+  return (
+    <ResultCard
+      title="Required activity"
+      result={result ? formatActivityResult(result.activityGBq) : null}
+      link={
+        problem
+          ? { label: formatProblem(problem), onPress: () => onRequestFocus(problem.fieldName) }
+          : undefined
+      }
+      details={details}
+      isDanger={isDanger}
+      isCompact={isCompact}
+    />
+  );
+}
+
+export function TerritoryWorking({ id }: { id: string }): ReactNode {
+  const result = useAppSelector((state) => selectTerritoryResult(state, id));
+  const caseSteps = useAppSelector((state) => selectPlan(state)?.steps) ?? [];
+  const warnings = useAppSelector(selectWarnings);
+  return (
+    <WorkingCard
+      groups={
+        result ? [{ title: null, steps: [...result.steps, ...caseSteps] }, getLimitGroup(warnings)] : []
+      }
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import {
+  CUSTOM_GLASS_VIAL_SIZES_GBQ,
+  formatDate,
+  listCalibrationOptions,
+  PRODUCT_CONSTANTS,
+} from '@yttria/dosimetry';
+import { useMemo, type ReactNode } from 'react';
+import { useServices } from '../../../services/services-context';
+import { createGlassOrder } from '../../../store/cases/create-order';
+import { attachOrder } from '../../../store/draft/draft-slice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectPrefs } from '../../../store/prefs/prefs-slice';
+import { Anchor } from '../../../ui/anchor';
+import { Banner } from '../../../ui/banner';
+import { Screen } from '../../../ui/screen';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { formatCount } from '../../shared/format-labels';
+import { goBack } from '../../shared/navigation';
+import { getLimitGroup, listOrderGroups, type StepGroup } from '../../shared/step-groups';
+import { TreatmentWindowCard } from '../../shared/treatment-window-card';
+import { WarningList } from '../../shared/warning-list';
+import { WorkingCard } from '../../shared/working-card';
+import { CalibrationCard } from '../calibration/calibration-card';
+import { ScheduleQuestion } from '../calibration/schedule-question';
+import { useOrderSchedule } from '../calibration/use-order-schedule';
+import { PickerGate, type PickerProps } from '../picker-gate';
+import { PickerHeader } from '../picker-header';
+import { assignVialIds } from './assign-vial-ids';
+import { BestFitMode } from './best-fit-mode';
+import { ByDateMode } from './by-date-mode';
+import { ChosenVials } from './chosen-vials';
+import { DecayGridMode } from './decay-grid-mode';
+import { GlassFooter } from './glass-footer';
+import { GlassOptionsCard } from './glass-options-card';
+import { TargetSelector } from './target-selector';
+import { useGlassPicker, type GlassPicker } from './use-glass-picker';
+
+const MODE_OPTIONS = [
+  { value: 'grid', label: 'Decay grid' },
+  { value: 'target', label: 'By date' },
+  { value: 'bestFit', label: 'Best fit' },
+] as const;
+
+const MODE_COMPONENTS = { grid: DecayGridMode, target: ByDateMode, bestFit: BestFitMode };
+
+function listPickerGroups(picker: GlassPicker): StepGroup[] {
+  const { mode, order, warnings, sundayCalibrations } = picker;
+  const options =
+    mode === 'target' ? listCalibrationOptions({ ...picker, calibrationDateTimes: sundayCalibrations }) : [];
+  const optionGroups = options.map(({ calibrationAt, steps }) => ({
+    title: `Calibration of ${formatDate(calibrationAt, 'dayMonth')}`,
+    steps,
+  }));
+  return order.vialCount > 0
+    ? [...optionGroups, ...listOrderGroups(order), getLimitGroup(warnings)]
+    : optionGroups;
+}
+
+function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps): ReactNode {
+  const { timeZone } = draft;
+  const { createId } = useServices();
+  const dispatch = useAppDispatch();
+  const hasCustomSizes = useAppSelector((state) => selectPrefs(state).useCustomVialSizes);
+  const vialSizesGBq = hasCustomSizes ? CUSTOM_GLASS_VIAL_SIZES_GBQ : PRODUCT_CONSTANTS.glass.vialSizesGBq;
+  const initialVials = initialOrder?.product === 'glass' ? initialOrder.vials : [];
+  const orderSchedule = useOrderSchedule('glass', initialVials[0]);
+  const { schedule } = orderSchedule;
+  const context = useMemo(
+    () => ({ plan, timeZone, schedule, vialSizesGBq }),
+    [plan, timeZone, schedule, vialSizesGBq],
+  );
+  const picker = useGlassPicker(context, draft.treatmentAt, initialVials);
+  const { mode, treatmentAt, order, excludedCount } = picker;
+  const ModeComponent = MODE_COMPONENTS[mode];
+
+  async function confirmOrder(): Promise<void> {
+    if (await orderSchedule.requireAnswer()) {
+      const vials = assignVialIds(picker.vials, isRecheck ? [] : initialVials, createId);
+      dispatch(attachOrder({ vialOrder: createGlassOrder(vials, treatmentAt), treatmentAt }));
+      goBack();
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <PickerHeader
+          title="Glass vials"
+          treatmentAt={treatmentAt}
+          timeZone={timeZone}
+          onChangeTreatmentAt={picker.setTreatmentAt}
+        />
+      }
+      footer={<GlassFooter picker={picker} onConfirm={confirmOrder} />}
+    >
+      <Anchor name="glassMode">
+        <SegmentedControl
+          accessibleName="Mode"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={picker.setMode}
+        />
+      </Anchor>
+      {mode !== 'bestFit' && <TargetSelector picker={picker} />}
+      {excludedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(excludedCount, 'vial')} left out.`}
+          message="The calibration cannot be used for this treatment date. Choose again."
+        />
+      )}
+      <ModeComponent picker={picker} />
+      <WarningList warnings={picker.warnings} />
+      <ScheduleQuestion {...orderSchedule} />
+      {mode !== 'bestFit' && <ChosenVials picker={picker} />}
+      {order.isComplete && (
+        <TreatmentWindowCard deliveries={order.deliveries} treatmentAt={treatmentAt} timeZone={timeZone} />
+      )}
+      <GlassOptionsCard picker={picker} hasCustomSizes={hasCustomSizes} />
+      <CalibrationCard
+        orderSchedule={orderSchedule}
+        calibrationAt={picker.calibrationAt}
+        treatmentAt={treatmentAt}
+        timeZone={timeZone}
+        onChangeTreatmentAt={picker.setTreatmentAtFromHours}
+      />
+      <WorkingCard groups={listPickerGroups(picker)} />
+    </Screen>
+  );
+}
+
+export function GlassScreen(): ReactNode {
+  return <PickerGate product="glass" Picker={GlassPickerView} />;
+}
