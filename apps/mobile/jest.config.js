@@ -20,8 +20,10 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/test'],
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/bench'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    // A file named *.ios.test.* or *.android.test.* runs under that preset alone.
+    testPathIgnorePatterns: [platform === 'ios' ? '.android.test.' : '.ios.test.'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-tests.tsx'],
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],

@@ -15,6 +15,20 @@ function createColorVariables(palette: Palette): Record<string, string> {
 
 export default {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
+  // Identifiers and words in the source that Tailwind would take for web-only classes.
+  blocklist: [
+    'block',
+    'container',
+    'filter',
+    'fixed',
+    'grid',
+    '!grid',
+    'inline',
+    'ordinal',
+    'outline',
+    'overline',
+    'table',
+  ],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module typings
   presets: [require('nativewind/preset')],
   theme: {
@@ -31,8 +45,8 @@ export default {
       spacing: mapValues(SIZES, (size) => `${size}px`),
     },
   },
-  // Each weight is its own font family, so `font-bold` must select a family and not a weight.
-  corePlugins: { fontWeight: false },
+  // Each weight is its own family, so `font-bold` must select a family. The CSS reset applies only to the web.
+  corePlugins: { fontWeight: false, preflight: false },
   plugins: [
     plugin(({ addBase }) =>
       addBase({

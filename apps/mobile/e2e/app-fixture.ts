@@ -55,11 +55,14 @@ function createAppDriver(page) {
 
 /** Provides `app`, fixes the date, and fails the test on any console error or uncaught exception. */
 export const test = base.extend({
-  async app({ page }, provide) {
+  hasFixedClock: [true, { option: true }],
+  async app({ page, hasFixedClock }, provide) {
     const errors = [];
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
     page.on('pageerror', (error) => errors.push(error.stack));
-    await page.clock.setFixedTime(NOW);
+    if (hasFixedClock) {
+      await page.clock.setFixedTime(NOW);
+    }
 
     await provide(createAppDriver(page));
 

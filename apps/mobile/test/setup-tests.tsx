@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 // Only native layout, gesture and animation code is replaced. Routes, store and screens are real.
 
+jest.mock('expo-haptics');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),

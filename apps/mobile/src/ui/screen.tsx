@@ -36,6 +36,7 @@ export function Screen({ header, pinned, footer, children }: ScreenProps): React
       {pinned && <View className="px-margin pb-1.5 pt-gap">{pinned}</View>}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}

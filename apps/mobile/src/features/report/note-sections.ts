@@ -1,7 +1,7 @@
 import { formatSphereCount, MBQ_PER_MCI, PRODUCT_CONSTANTS } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
 import { joinParts } from '../shared/format-labels';
-import { createHeading, createParagraph, joinBlocks, type Block } from './report-blocks';
+import { createHeading, createParagraph, createParagraphs, joinBlocks, type Block } from './report-blocks';
 import type { ReportContext } from './report-context';
 import { getContentWidthPx } from './report-layouts';
 import { WARNING_INSET_PX } from './report-styles';
@@ -18,9 +18,7 @@ export function createWarningsSection({ warnings, layout }: ReportContext): Bloc
       `<b>${SEVERITY_LABELS[severity]}: ${escapeHtml(title)}</b> ${escapeHtml(detail)}`,
   );
   const widthPx = getContentWidthPx(layout) - 2 * WARNING_INSET_PX;
-  const content = joinBlocks(
-    (layout.hasVialSteps ? lines : [lines.join(' ')]).map((html) => createParagraph(html, layout, widthPx)),
-  );
+  const content = joinBlocks(createParagraphs(lines, layout, widthPx));
   return joinBlocks([
     createHeading('Warnings', layout),
     {

@@ -16,8 +16,6 @@ export interface Column<Row> {
   renderCell: (row: Row, index: number) => string;
 }
 
-export const CELL_GAP_EM = 0.8;
-
 export function joinBlocks(blocks: readonly Block[]): Block {
   return {
     html: blocks.map((block) => block.html).join('\n'),
@@ -40,6 +38,11 @@ export function createParagraph(
   };
 }
 
+/** One paragraph for each item, or one for all of them in a run-on layout. */
+export function createParagraphs(items: string[], layout: ReportLayout, widthPx?: number): Block[] {
+  return (layout.isRunOn ? [items.join(' ')] : items).map((html) => createParagraph(html, layout, widthPx));
+}
+
 export function createTable<Row>(
   columns: readonly Column<Row>[],
   rows: readonly Row[],
@@ -54,7 +57,7 @@ export function createTable<Row>(
   const fixedWidthsEm = columns.map(({ kind }, index) =>
     kind === 'fill'
       ? 0
-      : Math.max(...cellRows.map((cells) => estimateWidthEm(cells[index]?.html ?? ''))) + CELL_GAP_EM,
+      : Math.max(...cellRows.map((cells) => estimateWidthEm(cells[index]?.html ?? ''))) + layout.cellGapEm,
   );
   const fillWidthEm = Math.max(1, getContentWidthPx(layout) / layout.fontPx - sum(fixedWidthsEm));
 

@@ -15,7 +15,7 @@ import { estimateLineCount } from './estimate-text';
 import { createParagraph, type Block } from './report-blocks';
 import type { ReportContext } from './report-context';
 import { getContentWidthPx } from './report-layouts';
-import { COLUMN_GAP_PX, TITLE_SCALE, TOTAL_SCALE } from './report-styles';
+import { COLUMN_GAP_PX, TOTAL_SCALE } from './report-styles';
 
 const BRAND_WIDTH_EM = 8;
 
@@ -23,7 +23,7 @@ export function createHeader({ savedCase, use24h, layout }: ReportContext): Bloc
   const { label, product, treatmentAt, timeZone } = savedCase;
   const widthPx = getContentWidthPx(layout) - BRAND_WIDTH_EM * layout.fontPx;
   const title = escapeHtml(label);
-  const titleLineCount = estimateLineCount(`<b>${title}</b>`, widthPx / (layout.fontPx * TITLE_SCALE));
+  const titleLineCount = estimateLineCount(`<b>${title}</b>`, widthPx / (layout.fontPx * layout.titleScale));
   const treatment = `${formatDateTime(treatmentAt, use24h)} ${formatTimeZone(timeZone)} (${formatUtcOffset(treatmentAt)})`;
   const subtitle = createParagraph(
     escapeHtml(`${PRODUCT_LABELS[product]} microspheres · treatment ${treatment}`),
@@ -32,7 +32,8 @@ export function createHeader({ savedCase, use24h, layout }: ReportContext): Bloc
   );
   return {
     html: `<header><div><h1>${title}</h1>${subtitle.html}</div><b class="brand">${createLogoSvg(PALETTES.light.primary)}Yttria</b></header>`,
-    heightPx: titleLineCount * layout.linePx * TITLE_SCALE + subtitle.heightPx + 2 * layout.cellPaddingPx + 2,
+    heightPx:
+      titleLineCount * layout.linePx * layout.titleScale + subtitle.heightPx + 2 * layout.cellPaddingPx + 2,
   };
 }
 

@@ -11,6 +11,8 @@ export interface ReportLayout {
   gapPx: number;
   /** Above and below the text of a table row. */
   cellPaddingPx: number;
+  cellGapEm: number;
+  titleScale: number;
   /** Columns of one step a line; 0 runs the steps of a group on as a paragraph. */
   workingColumnCount: 0 | 1 | 2;
   /** Names each territory once, in the plan table, and refers to it elsewhere by number. */
@@ -18,6 +20,8 @@ export interface ReportLayout {
   /** Without them, the working gives each calibration's decay factor and the rule that applies it. */
   hasVialSteps: boolean;
   hasReadings: boolean;
+  /** Sets the warnings, and the working, as one paragraph each. */
+  isRunOn: boolean;
 }
 
 const SPACIOUS: ReportLayout = {
@@ -26,10 +30,13 @@ const SPACIOUS: ReportLayout = {
   marginPx: 42,
   gapPx: 14,
   cellPaddingPx: 4,
+  cellGapEm: 1.5,
+  titleScale: 1.8,
   workingColumnCount: 1,
   isDense: false,
   hasVialSteps: true,
   hasReadings: true,
+  isRunOn: false,
 };
 const MEDIUM: ReportLayout = {
   ...SPACIOUS,
@@ -47,23 +54,35 @@ const DENSE: ReportLayout = {
   marginPx: 22,
   gapPx: 3,
   cellPaddingPx: 0,
+  cellGapEm: 0.8,
+  titleScale: 1.4,
   workingColumnCount: 0,
   isDense: true,
 };
 
+const RELAXED_SPACING = { linePx: 12, gapPx: 6, cellPaddingPx: 1 };
+const CONDENSED: ReportLayout = { ...DENSE, hasVialSteps: false };
+
 /** From the most readable to the most compact. A report takes the first that fits one page. */
 export const REPORT_LAYOUTS: readonly ReportLayout[] = [
   SPACIOUS,
-  { ...SPACIOUS, fontPx: 11, linePx: 16, workingColumnCount: 2 },
+  { ...SPACIOUS, fontPx: 11.5, linePx: 16, marginPx: 38, workingColumnCount: 2 },
   MEDIUM,
   { ...MEDIUM, workingColumnCount: 0, isDense: true },
-  { ...DENSE, linePx: 12, gapPx: 6, cellPaddingPx: 1 },
+  { ...DENSE, ...RELAXED_SPACING },
   DENSE,
-  { ...DENSE, linePx: 12, gapPx: 6, cellPaddingPx: 1, hasVialSteps: false },
-  { ...DENSE, hasVialSteps: false },
+  { ...CONDENSED, ...RELAXED_SPACING },
+  CONDENSED,
+  { ...CONDENSED, isRunOn: true },
+  { ...CONDENSED, hasReadings: false },
 ];
 
-export const MOST_COMPACT_LAYOUT: ReportLayout = { ...DENSE, hasVialSteps: false, hasReadings: false };
+export const MOST_COMPACT_LAYOUT: ReportLayout = {
+  ...CONDENSED,
+  linePx: 10.3,
+  hasReadings: false,
+  isRunOn: true,
+};
 
 export function getContentWidthPx(layout: ReportLayout): number {
   return PAGE_WIDTH_PX - 2 * layout.marginPx;

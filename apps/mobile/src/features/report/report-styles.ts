@@ -1,8 +1,6 @@
 import { PALETTES } from '../../ui/tokens';
-import { CELL_GAP_EM } from './report-blocks';
 import { PAGE_HEIGHT_PX, type ReportLayout } from './report-layouts';
 
-export const TITLE_SCALE = 1.7;
 export const TOTAL_SCALE = 1.4;
 export const COLUMN_GAP_PX = 14;
 /** The border and padding on each side of the warnings box. */
@@ -11,7 +9,8 @@ export const WARNING_INSET_PX = 6;
 const colors = PALETTES.light;
 
 /** System fonts only: neither platform waits for a web font before it prints. */
-export function createStyles({ fontPx, linePx, marginPx, gapPx, cellPaddingPx }: ReportLayout): string {
+export function createStyles(layout: ReportLayout): string {
+  const { fontPx, linePx, marginPx, gapPx, cellPaddingPx, cellGapEm, titleScale } = layout;
   return `
     @page { size: A4; margin: 0; }
     * { box-sizing: border-box; margin: 0; }
@@ -26,12 +25,12 @@ export function createStyles({ fontPx, linePx, marginPx, gapPx, cellPaddingPx }:
       display: flex; align-items: center; justify-content: space-between; gap: 1em;
       padding-bottom: ${cellPaddingPx * 2}px; border-bottom: 2px solid ${colors.primary};
     }
-    h1 { font-size: ${TITLE_SCALE}em; line-height: ${linePx * TITLE_SCALE}px; }
+    h1 { font-size: ${titleScale}em; line-height: ${linePx * titleScale}px; }
     h2 { padding: ${gapPx}px 0 ${cellPaddingPx}px; font-size: 1em; text-transform: uppercase; color: ${colors.primary}; }
     sub { font-size: 9.4px; line-height: 0; vertical-align: -0.2em; }
     table { width: 100%; border-spacing: 0; }
     th, td {
-      padding: ${cellPaddingPx}px 0 ${cellPaddingPx}px ${CELL_GAP_EM}em; border-bottom: 1px solid ${colors.border};
+      padding: ${cellPaddingPx}px 0 ${cellPaddingPx}px ${cellGapEm}em; border-bottom: 1px solid ${colors.border};
       text-align: left; vertical-align: top; white-space: nowrap;
     }
     th { font-weight: normal; color: ${colors['foreground-muted']}; }
@@ -42,6 +41,7 @@ export function createStyles({ fontPx, linePx, marginPx, gapPx, cellPaddingPx }:
     .brand svg { width: 1.1em; height: 1.1em; }
     .columns { display: flex; gap: ${COLUMN_GAP_PX}px; }
     .columns > * { flex: 1; min-width: 0; }
+    .group { padding-bottom: ${cellPaddingPx * 2}px; }
     .total {
       margin-top: ${gapPx}px; padding: ${cellPaddingPx * 2}px 0.8em;
       border: 1px solid ${colors.primary}; border-radius: 0.6em;

@@ -8,12 +8,14 @@ import {
   splitSubscripts,
   type CalculationStep,
   type GlassOrderResult,
+  type OrderResult,
+  type TerritoryResult,
 } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 import { getLimitGroup, listCaseGroups, listPlanGroups, type StepGroup } from '../shared/step-groups';
-import { createHeading, createParagraph, joinBlocks, type Block } from './report-blocks';
+import { createHeading, createParagraph, createParagraphs, joinBlocks, type Block } from './report-blocks';
 import type { ReportContext } from './report-context';
 import { getContentWidthPx, type ReportLayout } from './report-layouts';
 import { COLUMN_GAP_PX } from './report-styles';
@@ -29,11 +31,9 @@ function renderInlineGroup({ title, steps }: StepGroup): string {
 }
 
 function createListedGroup({ title, steps }: StepGroup, layout: ReportLayout, widthPx?: number): Block {
-  return joinBlocks(
-    [`<b>${escapeHtml(title)}</b>`, ...steps.map(renderStep)].map((line) =>
-      createParagraph(line, layout, widthPx),
-    ),
-  );
+  const lines = [`<b>${escapeHtml(title)}</b>`, ...steps.map(renderStep)];
+  const { html, heightPx } = joinBlocks(lines.map((line) => createParagraph(line, layout, widthPx)));
+  return { html: `<div class="group">${html}</div>`, heightPx: heightPx + 2 * layout.cellPaddingPx };
 }
 
 /** Splits the groups where the two columns are most even. iOS does not print CSS columns reliably. */
@@ -65,35 +65,36 @@ function describeGlassDecay(order: GlassOrderResult): string {
   );
 }
 
-/** The plan's steps in full, as one paragraph. The steps that repeat for every vial are stated as a rule. */
-function listCondensedBlocks({ plan, order, warnings, layout }: ReportContext): Block[] {
-  const groups = [
-    ...listPlanGroups(plan),
-    { title: 'Order', steps: order?.steps ?? [] },
-    getLimitGroup(warnings),
-  ];
-  const paragraphs = [
-    groups
-      .filter((group) => group.steps.length > 0)
-      .map(renderInlineGroup)
-      .join(' '),
-  ];
-  if (order) {
-    paragraphs.push(
-      order.product === 'glass'
-        ? describeGlassDecay(order)
-        : '<b>Draws</b> Volume = the territory’s activity / activity per mL.',
-    );
-  }
-  return paragraphs.map((html) => createParagraph(html, layout));
+function describeOrderRule(order: OrderResult): string {
+  return order.product === 'glass'
+    ? describeGlassDecay(order)
+    : '<b>Draws</b> Volume = the territory’s activity / activity per mL.';
 }
 
-function listFullBlocks(context: ReportContext): Block[] {
-  const { layout } = context;
-  const groups = listCaseGroups(context).filter((group) => group.steps.length > 0);
+/** No later line of a partition uses its whole perfused mass, so the page leaves that step out. */
+function omitUnusedMass(territory: TerritoryResult): TerritoryResult {
+  return {
+    ...territory,
+    steps: territory.steps.filter(({ symbol }) => territory.model === 'single' || symbol !== 'Mass'),
+  };
+}
+
+function listReportGroups(context: ReportContext): StepGroup[] {
+  const plan = { ...context.plan, territories: context.plan.territories.map(omitUnusedMass) };
+  const groups = context.layout.hasVialSteps
+    ? listCaseGroups({ ...context, plan })
+    : [
+        ...listPlanGroups(plan),
+        { title: 'Order', steps: context.order?.steps ?? [] },
+        getLimitGroup(context.warnings),
+      ];
+  return groups.filter((group) => group.steps.length > 0);
+}
+
+function layOutGroups(groups: StepGroup[], layout: ReportLayout): Block[] {
   switch (layout.workingColumnCount) {
     case 0:
-      return groups.map((group) => createParagraph(renderInlineGroup(group), layout));
+      return createParagraphs(groups.map(renderInlineGroup), layout);
     case 1:
       return groups.map((group) => createListedGroup(group, layout));
     case 2:
@@ -102,6 +103,11 @@ function listFullBlocks(context: ReportContext): Block[] {
 }
 
 export function createWorkingSection(context: ReportContext): Block {
-  const blocks = context.layout.hasVialSteps ? listFullBlocks(context) : listCondensedBlocks(context);
-  return joinBlocks([createHeading('Working', context.layout), ...blocks]);
+  const { order, layout } = context;
+  const rules = order && !layout.hasVialSteps ? [createParagraph(describeOrderRule(order), layout)] : [];
+  return joinBlocks([
+    createHeading('Working', layout),
+    ...layOutGroups(listReportGroups(context), layout),
+    ...rules,
+  ]);
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,12 +25,14 @@ interface Outline {
 }
 
 function getOutline({ x, y, width, height }: AnchorFrame, isPill: boolean): Outline {
+  // A control at the top edge gets a tighter outline, which keeps the outline on the screen.
+  const offset = clamp(y, 0, OUTLINE_OFFSET);
   return {
-    left: x - OUTLINE_OFFSET,
-    top: y - OUTLINE_OFFSET,
-    width: width + 2 * OUTLINE_OFFSET,
-    height: height + 2 * OUTLINE_OFFSET,
-    borderRadius: isPill ? height / 2 + OUTLINE_OFFSET : RADII.input,
+    left: x - offset,
+    top: y - offset,
+    width: width + 2 * offset,
+    height: height + 2 * offset,
+    borderRadius: isPill ? height / 2 + offset : RADII.input,
   };
 }
 
