@@ -5,7 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: './global.css',
-    configPath: './tailwind.config.ts',
+    configPath: require.resolve('./tailwind.config.ts'),
     // NativeWind's default of 14 would make spacing on a phone 14/16 of the preview's.
     inlineRem: 16,
     disableTypeScriptGeneration: true,

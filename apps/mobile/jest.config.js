@@ -25,7 +25,12 @@ module.exports = {
     // A file named *.ios.test.* or *.android.test.* runs under that preset alone.
     testPathIgnorePatterns: [platform === 'ios' ? '.android.test.' : '.ios.test.'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-tests.tsx'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   })),
 };

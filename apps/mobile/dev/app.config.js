@@ -1,4 +1,5 @@
-const { name, slug, version, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
 // No permission is blocked here: a phone needs INTERNET to reach Metro.
 module.exports = {
@@ -8,6 +9,7 @@ module.exports = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
 };

@@ -1,5 +1,5 @@
 import { evaluateCase } from '@yttria/dosimetry';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadAppStore } from '../dev/load-app-store';
 import { createBestFitOrder } from '../src/features/tutorial/create-example-case';
 import { selectCases } from '../src/store/cases/case-selectors';

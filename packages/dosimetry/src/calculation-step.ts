@@ -41,17 +41,13 @@ function getLastDigitValue(result: string): number {
   return 10 ** -decimalCount;
 }
 
-/**
- * Returns the unrounded value of a formula together with its printed step. The operands get the fewest
- * significant digits (5 or more) with which the printed line reproduces the printed result.
- */
-export function evaluateFormula<const Operands extends readonly number[]>(
+/** Uses the fewest significant digits (5 or more) with which the printed line reproduces its result. */
+function substituteOperands<Operands extends readonly number[]>(
   formula: Formula<Operands>,
-): Calculation {
-  const { description, symbol, kind, operands, calculate, formatExpression } = formula;
-  const value = calculate(...mapOperands(operands, (operand) => operand));
-  const result = formatQuantity(value, kind);
-  const maxError = getLastDigitValue(result) / 2;
+  value: number,
+): string {
+  const { kind, operands, calculate, formatExpression } = formula;
+  const maxError = getLastDigitValue(formatQuantity(value, kind)) / 2;
 
   let digitCount = MIN_OPERAND_DIGIT_COUNT;
   const roundOperand = (operand: number): number => roundToSignificantDigits(operand, digitCount);
@@ -60,11 +56,27 @@ export function evaluateFormula<const Operands extends readonly number[]>(
   while (digitCount < RELIABLE_DIGIT_COUNT && !isReproducible()) {
     digitCount += 1;
   }
+  return formatExpression(...mapOperands(operands, (operand) => formatInput(roundOperand(operand))));
+}
 
-  const expression = formatExpression(
-    ...mapOperands(operands, (operand) => formatInput(roundOperand(operand))),
-  );
-  return { value, step: { description, symbol, expression, result } };
+/** Returns the unrounded value of a formula together with its printed step. */
+export function evaluateFormula<const Operands extends readonly number[]>(
+  formula: Formula<Operands>,
+): Calculation {
+  const { description, symbol, kind, operands, calculate } = formula;
+  const value = calculate(...mapOperands(operands, (operand) => operand));
+  // Printing costs far more than calculating and most steps are never shown, so the text is made on demand.
+  const step = {
+    description,
+    symbol,
+    get expression(): string {
+      return substituteOperands(formula, value);
+    },
+    get result(): string {
+      return formatQuantity(value, kind);
+    },
+  };
+  return { value, step };
 }
 
 /** The sum of activities. A sum of one term has no step. */

@@ -2,7 +2,7 @@ import type { DecimalSeparator } from '@yttria/dosimetry';
 import type { ComponentType } from 'react';
 import type { Case } from '../store/cases/case-schema';
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;

@@ -36,7 +36,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     subtitleColor = 'foreground-muted',
     onPress,
   } = props;
-  const { hasChevron = onPress !== undefined } = props;
+  const hasChevron = props.hasChevron ?? onPress !== undefined;
   const isEmphasized = subtitle !== undefined || titleColor === 'primary';
 
   const content = (

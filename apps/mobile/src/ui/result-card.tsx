@@ -16,13 +16,18 @@ interface ResultLink {
   onPress: () => void;
 }
 
+interface ResultDetail {
+  label: string;
+  value: string | null;
+}
+
 interface ResultCardProps {
   title: string;
   /** Null while there is no result. `secondary` is the same figure in another unit. */
   result: { value: string; unit: string; secondary: string } | null;
   /** Shown in place of the secondary figure while there is no result. */
   link?: ResultLink;
-  details?: { label: string; value: string | null }[];
+  details?: ResultDetail[];
   isDanger?: boolean;
   /** One line, for when the keyboard leaves little room. */
   isCompact?: boolean;
@@ -42,6 +47,20 @@ function Link({ label, onPress }: ResultLink): ReactNode {
       </Text>
       <Icon name="chevronRight" size="small" color="result-foreground" />
     </Touchable>
+  );
+}
+
+function Detail({ label, value, isDanger }: ResultDetail & { isDanger?: boolean }): ReactNode {
+  const { color, mutedColor } = getResultColors(isDanger);
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value ?? 'no result'}`}>
+      <Text variant="caption" color={mutedColor}>
+        {label}
+      </Text>
+      <Figure variant="label" color={color}>
+        {value ?? NO_VALUE}
+      </Figure>
+    </View>
   );
 }
 
@@ -102,15 +121,8 @@ export function ResultCard({
       {Boolean(details ?? children) && <View className="mb-1 h-px bg-highlight" />}
       {details && (
         <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
-          {details.map(({ label, value }) => (
-            <View key={label} accessible role="group" aria-label={`${label}: ${value ?? 'no result'}`}>
-              <Text variant="caption" color={mutedColor}>
-                {label}
-              </Text>
-              <Figure variant="label" color={color}>
-                {value ?? NO_VALUE}
-              </Figure>
-            </View>
+          {details.map((detail) => (
+            <Detail key={detail.label} {...detail} isDanger={isDanger} />
           ))}
         </View>
       )}

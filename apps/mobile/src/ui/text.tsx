@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { MAX_FONT_SCALE } from './tokens';
 
@@ -52,7 +52,7 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   font,
   color = 'foreground',
@@ -70,4 +70,4 @@ export function Text({
       {typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`) : children}
     </NativeText>
   );
-}
+});

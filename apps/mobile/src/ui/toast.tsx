@@ -24,7 +24,7 @@ const KINDS = {
 /** Clears the tab bar and the row of buttons above it. */
 const BOTTOM_OFFSET = 148;
 
-export interface ToastContent {
+interface ToastContent {
   kind: keyof typeof KINDS;
   message: string;
   action?: { label: string; onPress: () => void };

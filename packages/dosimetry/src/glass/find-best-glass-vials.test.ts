@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addElapsedHours, CUSTOM_GLASS_VIAL_SIZES_GBQ, findBestGlassVials } from '..';
 import { createDecimalArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';

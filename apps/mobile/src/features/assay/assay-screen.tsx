@@ -18,7 +18,7 @@ import { getLimitGroup, listCheckGroups } from '../shared/step-groups';
 import { UnavailableScreen } from '../shared/unavailable-screen';
 import { useIsResultCompact } from '../shared/use-is-result-compact';
 import { WarningList } from '../shared/warning-list';
-import { WorkingCard } from '../shared/working-card';
+import { StepGroupList, WorkingCard } from '../shared/working-card';
 import { SAVE_ERROR_MESSAGES } from '../shared/write-error-messages';
 import { AfterTreatmentCard, BeforeTreatmentCard } from './assay-fields';
 import { AssayResultCard, DeliveredDoses } from './assay-result';
@@ -113,7 +113,9 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
       <AfterTreatmentCard key={entry.item.id} entry={entry} savedCase={savedCase} />
       <DeliveredDoses result={result} item={entry.item} />
       <WarningList warnings={result.warnings} />
-      <WorkingCard groups={check ? [...listCheckGroups(check), getLimitGroup(result.warnings)] : []} />
+      <WorkingCard>
+        <StepGroupList groups={check ? [...listCheckGroups(check), getLimitGroup(result.warnings)] : []} />
+      </WorkingCard>
     </Screen>
   );
 }

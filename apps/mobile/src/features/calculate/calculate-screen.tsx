@@ -19,7 +19,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { PRODUCT_LABELS } from '../shared/format-labels';
 import { listCaseGroups } from '../shared/step-groups';
 import { StorageNotice } from '../shared/storage-notice';
-import { WorkingCard } from '../shared/working-card';
+import { StepGroupList, WorkingCard } from '../shared/working-card';
 import { DiscardButton } from './discard-button';
 import { DraftWarnings } from './draft-warnings';
 import { LabelField } from './label-field';
@@ -53,7 +53,13 @@ function DraftWorking(): ReactNode {
   const plan = useAppSelector(selectPlan);
   const order = useAppSelector(selectOrderResult);
   const warnings = useAppSelector(selectWarnings);
-  return plan && <WorkingCard groups={listCaseGroups({ plan, order, check: null, warnings })} />;
+  return (
+    plan && (
+      <WorkingCard>
+        <StepGroupList groups={listCaseGroups({ plan, order, check: null, warnings })} />
+      </WorkingCard>
+    )
+  );
 }
 
 function DraftActions({ onSave }: { onSave: () => void }): ReactNode {

@@ -1,5 +1,4 @@
 import { formatActivity, MAX_TERRITORY_COUNT } from '@yttria/dosimetry';
-import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useServices } from '../../services/services-context';
@@ -35,7 +34,7 @@ function describeTerritory({ input, problem }: ValidatedTerritory, isUntouched: 
 
 function TerritoryRow({ id, index }: { id: string; index: number }): ReactNode {
   const draft = useAppSelector((state) => selectTerritoryDraft(state, id));
-  const territory = useAppSelector((state) => selectValidatedTerritory(state, id), isEqual);
+  const territory = useAppSelector((state) => selectValidatedTerritory(state, id));
   const activityGBq = useAppSelector((state) => selectTerritoryResult(state, id)?.activityGBq);
   if (!draft || !territory) {
     return null;

@@ -25,7 +25,7 @@ import { listCaseGroups } from '../shared/step-groups';
 import { TreatmentWindowCard } from '../shared/treatment-window-card';
 import { useCaseClock } from '../shared/use-case-clock';
 import { WarningList } from '../shared/warning-list';
-import { WorkingCard } from '../shared/working-card';
+import { StepGroupList, WorkingCard } from '../shared/working-card';
 import { CaseGate } from './case-gate';
 import { CheckSummary, OrderSummary, PlanSummary } from './summary-sections';
 import { useCaseActions } from './use-case-actions';
@@ -98,7 +98,9 @@ function Summary({ savedCase }: { savedCase: Case }): ReactNode {
       {order && (
         <TreatmentWindowCard deliveries={order.deliveries} treatmentAt={treatmentAt} timeZone={timeZone} />
       )}
-      <WorkingCard groups={listCaseGroups(result)} />
+      <WorkingCard>
+        <StepGroupList groups={listCaseGroups(result)} />
+      </WorkingCard>
       <View className="items-center">
         <TextButton
           label="Delete"

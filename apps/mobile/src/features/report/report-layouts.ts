@@ -1,5 +1,5 @@
 /** The smaller of the two pages in CSS px: iOS lays A4 out at about 744 × 1052, Android at 794 × 1123. */
-export const PAGE_WIDTH_PX = 744;
+const PAGE_WIDTH_PX = 744;
 export const PAGE_HEIGHT_PX = 1036;
 
 export interface ReportLayout {

@@ -53,16 +53,23 @@ function StepGroupView({ title, steps }: StepGroup): ReactNode {
   );
 }
 
-export function WorkingCard({ groups }: { groups: readonly StepGroup[] }): ReactNode {
+export function StepGroupList({ groups }: { groups: readonly StepGroup[] }): ReactNode {
+  if (groups.length === 0) {
+    return (
+      <Text variant="caption" color="foreground-muted">
+        The working appears here once there is a result.
+      </Text>
+    );
+  }
+  return groups.map((group, index) => group.steps.length > 0 && <StepGroupView key={index} {...group} />);
+}
+
+/** `children`, a `StepGroupList`, is mounted only while the card is expanded. */
+export function WorkingCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <ListCard>
       <Expander title="Show working" icon="sigma" color="primary">
-        {groups.length === 0 && (
-          <Text variant="caption" color="foreground-muted">
-            The working appears here once there is a result.
-          </Text>
-        )}
-        {groups.map((group, index) => group.steps.length > 0 && <StepGroupView key={index} {...group} />)}
+        {children}
       </Expander>
     </ListCard>
   );

@@ -15,7 +15,7 @@ import { formatProblem } from '../calculate/draft-problem';
 import { formatActivityResult } from '../shared/format-labels';
 import { getLimitGroup } from '../shared/step-groups';
 import { useIsResultCompact } from '../shared/use-is-result-compact';
-import { WorkingCard } from '../shared/working-card';
+import { StepGroupList } from '../shared/working-card';
 
 export function TerritoryResult({
   id,
@@ -61,12 +61,12 @@ export function TerritoryResult({
   );
 }
 
-export function TerritoryWorking({ id }: { id: string }): ReactNode {
+export function TerritorySteps({ id }: { id: string }): ReactNode {
   const result = useAppSelector((state) => selectTerritoryResult(state, id));
   const caseSteps = useAppSelector((state) => selectPlan(state)?.steps) ?? [];
   const warnings = useAppSelector(selectWarnings);
   return (
-    <WorkingCard
+    <StepGroupList
       groups={
         result ? [{ title: null, steps: [...result.steps, ...caseSteps] }, getLimitGroup(warnings)] : []
       }

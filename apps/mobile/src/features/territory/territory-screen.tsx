@@ -19,10 +19,11 @@ import { DraftWarnings } from '../calculate/draft-warnings';
 import { useChangeInput } from '../calculate/use-change-input';
 import { goBack } from '../shared/navigation';
 import { UnavailableScreen } from '../shared/unavailable-screen';
+import { WorkingCard } from '../shared/working-card';
 import type { FocusRequest } from './draft-number-field';
 import { LungsForm } from './lungs-form';
 import { TerritoryForm } from './territory-form';
-import { TerritoryResult, TerritoryWorking } from './territory-result';
+import { TerritoryResult, TerritorySteps } from './territory-result';
 
 function TerritoryHeader({ id }: { id: string }): ReactNode {
   const name = useAppSelector((state) => selectValidatedTerritory(state, id)?.name ?? '');
@@ -86,7 +87,9 @@ export function TerritoryScreen(): ReactNode {
       <LungsForm focusRequest={focusRequest} />
       <DraftWarnings />
       <Anchor name="working">
-        <TerritoryWorking id={id} />
+        <WorkingCard>
+          <TerritorySteps id={id} />
+        </WorkingCard>
       </Anchor>
       <RemoveButton id={id} />
     </Screen>

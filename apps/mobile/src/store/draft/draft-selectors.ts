@@ -46,7 +46,7 @@ export const selectPlan = createSelector(
 );
 
 /** A valid territory has its own result even while another one prevents the plan. */
-export const selectTerritoryResults = createSelector(
+const selectTerritoryResults = createSelector(
   [selectPlan, selectValidatedDraft, (state: RootState) => selectDraft(state).product],
   (plan, { fields, problem, territories }, product): TerritoryResult[] => {
     const lungShuntPct = fields.lungShuntPct.value;
@@ -72,8 +72,10 @@ export const selectOrderResult = createSelector(
   (plan, { vialOrder, treatmentAt }) => plan && vialOrder && evaluateOrder(plan, vialOrder, treatmentAt),
 );
 
-export const selectWarnings = createSelector([selectPlan, selectOrderResult], (plan, order) =>
-  plan ? getCaseWarnings(plan, order) : [],
+export const selectWarnings = createSelector(
+  [selectPlan, selectOrderResult],
+  (plan, order) => (plan ? getCaseWarnings(plan, order) : []),
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 /** The saved case that the draft edits, if it has been saved. */

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { DecimalSeparator, PlanInput, TerritoryInput } from '@yttria/dosimetry';
 import type { CaseFieldName, Draft, FieldName, TerritoryDraft, TerritoryFieldName } from './draft-schema';
 import { isBlank, validateField, type FieldResult } from './field-text';
@@ -80,6 +81,9 @@ function validateTerritory(
   return { id, name, fields, problem, input };
 }
 
+/** A keystroke changes one territory, so the others are not parsed again. */
+const validateTerritoryOnce = weakMapMemoize(validateTerritory);
+
 export function validateDraft(
   draft: Draft,
   separator: DecimalSeparator,
@@ -94,7 +98,7 @@ export function validateDraft(
     residualPct: validateOptional('residualPct', 0),
   };
   const territories = draft.territories.map((territory, index) =>
-    validateTerritory(territory, index, separator),
+    validateTerritoryOnce(territory, index, separator),
   );
 
   const lungShuntPct = fields.lungShuntPct.value;

@@ -97,7 +97,7 @@ export function CalibrationOptionCard({
         aria-checked={isSelected}
         onPress={() => {
           playHaptic('selection');
-          picker.chooseVial(vial.nominalGBq, calibrationAt);
+          picker.chooseVial(vial.nominalGBq, calibrationAt, picker.treatmentAt);
         }}
         surfaceClassName={`gap-2 rounded-card border-2 p-gap ${isSelected ? 'border-primary' : 'border-transparent'}`}
       >

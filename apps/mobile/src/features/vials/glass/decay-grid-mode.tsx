@@ -8,7 +8,7 @@ import {
 } from '@yttria/dosimetry';
 import chunk from 'lodash/chunk';
 import minBy from 'lodash/minBy';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeepCompareMemo } from 'use-deep-compare';
 import useLatestCallback from 'use-latest-callback';
@@ -72,7 +72,7 @@ function GridContent({ picker, calibrationAt }: { picker: GlassPicker; calibrati
 
   const selectedSizeGBq = editedVial?.calibrationAt === calibrationAt ? editedVial.nominalGBq : undefined;
   const visibleSizeGBq = pageSizeGBq ?? selectedSizeGBq ?? findClosestSizeGBq(grid);
-  const pages = chunk(vialSizesGBq, MAX_ROW_COUNT);
+  const pages = useMemo(() => chunk(vialSizesGBq, MAX_ROW_COUNT), [vialSizesGBq]);
   const findPage = (sizeGBq: number | undefined): number[] | undefined =>
     pages.find((page) => page.some((size) => size === sizeGBq));
   const visiblePage = findPage(visibleSizeGBq) ?? pages[0] ?? [];

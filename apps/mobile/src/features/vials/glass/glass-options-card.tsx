@@ -1,6 +1,8 @@
 import { compareTreatmentDays, formatDate } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
 import { useServices } from '../../../services/services-context';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrefs } from '../../../store/prefs/prefs-slice';
 import { useShowDialog } from '../../../ui/dialog-host';
 import { ListCard } from '../../../ui/list-card';
 import { ListRow } from '../../../ui/list-row';
@@ -10,16 +12,11 @@ import { OtherDaysSheet } from './other-days-sheet';
 import { useConfirmMove } from './use-confirm-move';
 import type { GlassPicker } from './use-glass-picker';
 
-export function GlassOptionsCard({
-  picker,
-  hasCustomSizes,
-}: {
-  picker: GlassPicker;
-  hasCustomSizes: boolean;
-}): ReactNode {
+export function GlassOptionsCard({ picker }: { picker: GlassPicker }): ReactNode {
   const { plan, treatmentAt, timeZone, schedule, vialSizesGBq } = picker;
   const { clock } = useServices();
   const showDialog = useShowDialog();
+  const hasCustomSizes = useAppSelector((state) => selectPrefs(state).useCustomVialSizes);
   const savePrefs = useSavePrefs();
   const confirmMove = useConfirmMove(treatmentAt);
 

@@ -4,7 +4,7 @@ import {
   listCalibrationOptions,
   PRODUCT_CONSTANTS,
 } from '@yttria/dosimetry';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useServices } from '../../../services/services-context';
 import { createGlassOrder } from '../../../store/cases/create-order';
 import { attachOrder } from '../../../store/draft/draft-slice';
@@ -19,7 +19,7 @@ import { goBack } from '../../shared/navigation';
 import { getLimitGroup, listOrderGroups, type StepGroup } from '../../shared/step-groups';
 import { TreatmentWindowCard } from '../../shared/treatment-window-card';
 import { WarningList } from '../../shared/warning-list';
-import { WorkingCard } from '../../shared/working-card';
+import { StepGroupList, WorkingCard } from '../../shared/working-card';
 import { CalibrationCard } from '../calibration/calibration-card';
 import { ScheduleQuestion } from '../calibration/schedule-question';
 import { useOrderSchedule } from '../calibration/use-order-schedule';
@@ -56,6 +56,19 @@ function listPickerGroups(picker: GlassPicker): StepGroup[] {
     : optionGroups;
 }
 
+function ChosenOrderDetails({ picker }: { picker: GlassPicker }): ReactNode {
+  const { mode, order, treatmentAt, timeZone } = picker;
+  return (
+    <>
+      {mode !== 'bestFit' && <ChosenVials picker={picker} />}
+      {order.isComplete && (
+        <TreatmentWindowCard deliveries={order.deliveries} treatmentAt={treatmentAt} timeZone={timeZone} />
+      )}
+      <GlassOptionsCard picker={picker} />
+    </>
+  );
+}
+
 function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps): ReactNode {
   const { timeZone } = draft;
   const { createId } = useServices();
@@ -70,7 +83,9 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
     [plan, timeZone, schedule, vialSizesGBq],
   );
   const picker = useGlassPicker(context, draft.treatmentAt, initialVials);
-  const { mode, treatmentAt, order, excludedCount } = picker;
+  // A tap updates the grid, the warnings and the footer first. What lies further down follows.
+  const deferredPicker = useDeferredValue(picker);
+  const { mode, treatmentAt, excludedCount } = picker;
   const ModeComponent = MODE_COMPONENTS[mode];
 
   async function confirmOrder(): Promise<void> {
@@ -112,11 +127,7 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
       <ModeComponent picker={picker} />
       <WarningList warnings={picker.warnings} />
       <ScheduleQuestion {...orderSchedule} />
-      {mode !== 'bestFit' && <ChosenVials picker={picker} />}
-      {order.isComplete && (
-        <TreatmentWindowCard deliveries={order.deliveries} treatmentAt={treatmentAt} timeZone={timeZone} />
-      )}
-      <GlassOptionsCard picker={picker} hasCustomSizes={hasCustomSizes} />
+      <ChosenOrderDetails picker={deferredPicker} />
       <CalibrationCard
         orderSchedule={orderSchedule}
         calibrationAt={picker.calibrationAt}
@@ -124,7 +135,9 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
         timeZone={timeZone}
         onChangeTreatmentAt={picker.setTreatmentAtFromHours}
       />
-      <WorkingCard groups={listPickerGroups(picker)} />
+      <WorkingCard>
+        <StepGroupList groups={listPickerGroups(deferredPicker)} />
+      </WorkingCard>
     </Screen>
   );
 }

@@ -1,26 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import {
-  formatDate,
-  formatQuantity,
-  type DecayGrid,
-  type DecayGridCell,
-  type DecayGridColumn,
-} from '@yttria/dosimetry';
-import sumBy from 'lodash/sumBy';
+import { formatQuantity, type DecayGrid, type DecayGridCell } from '@yttria/dosimetry';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { createRequiredContext } from '../../../ui/create-required-context';
 import { NO_VALUE } from '../../../ui/result-card';
 import { Text } from '../../../ui/text';
 import { GRID_SIZES } from '../../../ui/tokens';
 import { useFontScale } from '../../../ui/use-font-scale';
 import { GridCell } from './grid-cell';
-
-interface ColumnLayout extends DecayGridColumn {
-  width: number;
-  dayLabel: string;
-  dateLabel: string;
-  isPreCalibration: boolean;
-}
+import { getPlannedDayOffset, layOutColumn, sumColumnWidths, type ColumnLayout } from './grid-columns';
 
 interface GridTableProps {
   grid: DecayGrid;
@@ -29,30 +17,6 @@ interface GridTableProps {
   /** The size chosen on the planned day, if it is of this calibration. */
   selectedSizeGBq: number | undefined;
   onPressCell: (cell: DecayGridCell) => void;
-}
-
-function layOutColumn(column: DecayGridColumn, fontScale: number): ColumnLayout {
-  const isPreCalibration = (column.elapsedHours ?? 0) < 0;
-  return {
-    ...column,
-    width: Math.round((isPreCalibration ? GRID_SIZES.wideColumn : GRID_SIZES.column) * fontScale),
-    dayLabel: formatDate(column.date, 'day'),
-    dateLabel: formatDate(column.date, 'dayMonth'),
-    isPreCalibration,
-  };
-}
-
-function sumColumnWidths(columns: ColumnLayout[]): number {
-  return sumBy(columns, (column) => column.width + GRID_SIZES.gap);
-}
-
-/** The offset that shows whole columns with the planned day near the middle. */
-function getPlannedDayOffset(columns: ColumnLayout[], viewportWidth: number): number {
-  const plannedIndex = columns.findIndex((column) => column.isPlannedDay);
-  const firstIndex = columns.findIndex(
-    (_, index) => sumColumnWidths(columns.slice(index, plannedIndex)) < viewportWidth / 2,
-  );
-  return plannedIndex < 0 ? 0 : sumColumnWidths(columns.slice(0, firstIndex));
 }
 
 function ColumnHeader({ column }: { column: ColumnLayout }): ReactNode {
@@ -107,6 +71,43 @@ function SizeColumn({
   );
 }
 
+interface RowContent extends Pick<GridTableProps, 'selectedSizeGBq' | 'onPressCell'> {
+  columns: ColumnLayout[];
+  nearestCell: DecayGridCell | null;
+  rowStyle: ViewStyle;
+}
+
+/** Rows read their content from context, so that a tap does not make the list measure itself again. */
+const [RowContext, useRowContent] = createRequiredContext<RowContent>('RowContext');
+
+function GridRow({ sizeGBq }: { sizeGBq: number }): ReactNode {
+  const { columns, nearestCell, selectedSizeGBq, rowStyle, onPressCell } = useRowContent();
+  return (
+    <View style={rowStyle} className="flex-row">
+      {columns.map(({ cells, width, dateLabel, isPlannedDay, isPreCalibration }, index) => {
+        const cell = cells.find(({ nominalGBq }) => nominalGBq === sizeGBq);
+        return cell ? (
+          <GridCell
+            key={index}
+            cell={cell}
+            width={width}
+            dateLabel={dateLabel}
+            isPlannedDay={isPlannedDay}
+            isPreCalibration={isPreCalibration}
+            isNearest={cell === nearestCell}
+            isSelected={isPlannedDay && sizeGBq === selectedSizeGBq}
+            onPress={onPressCell}
+          />
+        ) : (
+          <Text key={index} color="foreground-muted" style={{ width }} className="self-center text-center">
+            {NO_VALUE}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
 export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: GridTableProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -128,28 +129,6 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
     scrollRef.current?.scrollTo({ x: plannedDayOffset, animated: false });
   }, [plannedDayOffset]);
 
-  function renderCell(column: ColumnLayout, sizeGBq: number): ReactNode {
-    const { date, cells, width, dateLabel, isPlannedDay, isPreCalibration } = column;
-    const cell = cells.find(({ nominalGBq }) => nominalGBq === sizeGBq);
-    return cell ? (
-      <GridCell
-        key={date}
-        cell={cell}
-        width={width}
-        dateLabel={dateLabel}
-        isPlannedDay={isPlannedDay}
-        isPreCalibration={isPreCalibration}
-        isNearest={cell === grid.nearestCell}
-        isSelected={isPlannedDay && sizeGBq === selectedSizeGBq}
-        onPress={onPressCell}
-      />
-    ) : (
-      <Text key={date} color="foreground-muted" style={{ width }} className="self-center text-center">
-        {NO_VALUE}
-      </Text>
-    );
-  }
-
   return (
     <View className="flex-row px-1">
       <SizeColumn sizesGBq={sizesGBq} rowHeight={rowHeight} width={GRID_SIZES.sizeColumn * fontScale} />
@@ -165,22 +144,22 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
           style={{ width: sumColumnWidths(columns), height: rowHeight * (sizesGBq.length + 1) }}
         >
           <View style={rowStyle} className="flex-row">
-            {columns.map((column) => (
-              <ColumnHeader key={column.date} column={column} />
+            {columns.map((column, index) => (
+              <ColumnHeader key={index} column={column} />
             ))}
           </View>
           {/* Only the screen scrolls vertically, so the fixed size column always lines up with its rows. */}
-          <FlashList
-            data={sizesGBq}
-            renderItem={({ item: sizeGBq }) => (
-              <View style={rowStyle} className="flex-row">
-                {columns.map((column) => renderCell(column, sizeGBq))}
-              </View>
-            )}
-            scrollEnabled={false}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          <RowContext
+            value={{ columns, nearestCell: grid.nearestCell, selectedSizeGBq, rowStyle, onPressCell }}
+          >
+            <FlashList
+              data={sizesGBq}
+              renderItem={({ item }) => <GridRow sizeGBq={item} />}
+              scrollEnabled={false}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          </RowContext>
         </View>
       </ScrollView>
     </View>

@@ -23,7 +23,7 @@ export interface GlassPicker
   /** Takes over the proposed vials and opens one territory in the grid. */
   editProposal: (territoryId: string | null) => void;
   editVial: (vialIndex: number) => void;
-  chooseVial: (nominalGBq: number, calibrationAt: string, treatmentAt?: string) => void;
+  chooseVial: (nominalGBq: number, calibrationAt: string, treatmentAt: string) => void;
   /** Chooses a vial that falls short and moves on to the target's next vial. */
   chooseVialAndAddNext: (nominalGBq: number, calibrationAt: string) => void;
   removeVial: (vialIndex: number) => void;
@@ -86,7 +86,7 @@ export function useGlassPicker(
         calibrationDate: null,
       }),
     editVial: (index) => updateSelection({ choices: result.vials, vialIndex: index, calibrationDate: null }),
-    chooseVial: (nominalGBq, calibrationAt, treatmentAt = selection.treatmentAt) =>
+    chooseVial: (nominalGBq, calibrationAt, treatmentAt) =>
       updateSelection({
         choices: listChoicesWith(nominalGBq, calibrationAt),
         treatmentAt,

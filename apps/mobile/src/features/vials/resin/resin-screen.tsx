@@ -23,7 +23,7 @@ import { goBack } from '../../shared/navigation';
 import { getLimitGroup, listOrderGroups } from '../../shared/step-groups';
 import { formatGapMessage, useCaseClock } from '../../shared/use-case-clock';
 import { WarningList } from '../../shared/warning-list';
-import { WorkingCard } from '../../shared/working-card';
+import { StepGroupList, WorkingCard } from '../../shared/working-card';
 import { CalibrationCard } from '../calibration/calibration-card';
 import { ScheduleQuestion } from '../calibration/schedule-question';
 import { useOrderSchedule } from '../calibration/use-order-schedule';
@@ -134,7 +134,9 @@ function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): Rea
         timeZone={timeZone}
         onChangeTreatmentAt={setTreatmentAt}
       />
-      <WorkingCard groups={order ? [...listOrderGroups(order), getLimitGroup(warnings)] : []} />
+      <WorkingCard>
+        <StepGroupList groups={order ? [...listOrderGroups(order), getLimitGroup(warnings)] : []} />
+      </WorkingCard>
     </Screen>
   );
 }
