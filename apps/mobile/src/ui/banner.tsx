@@ -31,7 +31,7 @@ export function Banner({ tone, title, message, actions }: BannerProps): ReactNod
         {actions && (
           <View className="-mb-2 flex-row flex-wrap gap-x-6">
             {actions.map((action) => (
-              <TextButton key={action.label} {...action} color={color} />
+              <TextButton key={action.label} {...action} color={tone === 'neutral' ? 'primary' : color} />
             ))}
           </View>
         )}

@@ -37,11 +37,11 @@ export function Chip({
         playHaptic('selection');
         onPress();
       }}
-      className={`min-h-target justify-center ${isStretched ? 'grow' : ''}`}
-      surfaceClassName={`min-h-tile flex-row items-center justify-center gap-1 rounded-full border ${isStretched ? 'px-1.5' : 'px-3'} ${colorClass}`}
+      className={`min-h-target justify-center ${isStretched ? 'min-w-target max-w-24 grow' : 'max-w-64'}`}
+      surfaceClassName={`min-h-tile flex-row items-center justify-center gap-1 rounded-full border ${isStretched ? 'px-1' : 'px-3'} ${colorClass}`}
     >
       {icon && <Icon name={icon} size={isStretched ? 'tiny' : 'small'} color={color} />}
-      <Text variant="caption" font="semibold" color={color}>
+      <Text variant="caption" font="semibold" color={color} className="shrink py-0.5">
         {label}
       </Text>
     </Touchable>

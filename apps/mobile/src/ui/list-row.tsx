@@ -16,6 +16,7 @@ interface ListRowProps {
   badge?: ReactNode;
   trailing?: ReactNode;
   titleColor?: TextColor;
+  maxTitleLines?: number;
   subtitleColor?: TextColor;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -44,7 +45,12 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       <View className="flex-1">
         <View className="flex-row items-start gap-2">
-          <Text font={isEmphasized ? 'semibold' : 'regular'} color={titleColor} className="flex-1">
+          <Text
+            font={isEmphasized ? 'semibold' : 'regular'}
+            color={titleColor}
+            numberOfLines={props.maxTitleLines}
+            className="flex-1"
+          >
             {title}
           </Text>
           {badge}

@@ -6,10 +6,11 @@ import { getResultColors, ResultSurface } from './result-surface';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
+import { useIsNarrow } from './use-font-scale';
 
 export const NO_VALUE = '—';
 /** A longer figure is set in the title size so that it stays on one line. */
-const MAX_DISPLAY_LENGTH = 7;
+const MAX_DISPLAY_LENGTHS = { regular: 6, narrow: 4 };
 
 interface ResultLink {
   label: string;
@@ -52,12 +53,13 @@ function Link({ label, onPress }: ResultLink): ReactNode {
 
 function Detail({ label, value, isDanger }: ResultDetail & { isDanger?: boolean }): ReactNode {
   const { color, mutedColor } = getResultColors(isDanger);
+  const isNarrow = useIsNarrow();
   return (
     <View accessible role="group" aria-label={`${label}: ${value ?? 'no result'}`}>
-      <Text variant="caption" color={mutedColor}>
+      <Text variant={isNarrow ? 'small' : 'caption'} color={mutedColor}>
         {label}
       </Text>
-      <Figure variant="label" color={color}>
+      <Figure variant={isNarrow ? 'caption' : 'label'} color={color}>
         {value ?? NO_VALUE}
       </Figure>
     </View>
@@ -75,7 +77,8 @@ export function ResultCard({
 }: ResultCardProps): ReactNode {
   const { color, mutedColor } = getResultColors(isDanger);
   const accessibleName = `${title}: ${result ? `${result.value} ${result.unit}, ${result.secondary}` : 'no result'}`;
-  const isSmall = isCompact || (result?.value.length ?? 0) > MAX_DISPLAY_LENGTH;
+  const maxDisplayLength = MAX_DISPLAY_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
+  const isSmall = isCompact || (result?.value.length ?? 0) > maxDisplayLength;
   useAnnouncement(result && `${accessibleName}${isDanger ? ', with a warning' : ''}`);
 
   const figureRow = (

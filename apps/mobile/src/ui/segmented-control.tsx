@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { playHaptic } from './haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrow } from './use-font-scale';
 
 interface SegmentedControlProps<Value> {
   accessibleName: string;
@@ -20,6 +21,7 @@ export function SegmentedControl<Value>({
   onChange,
   isOnCard,
 }: SegmentedControlProps<Value>): ReactNode {
+  const variant = useIsNarrow() ? 'caption' : 'body';
   return (
     <View
       role="radiogroup"
@@ -43,6 +45,7 @@ export function SegmentedControl<Value>({
             surfaceClassName={`min-h-tile items-center justify-center rounded-badge px-2 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
           >
             <Text
+              variant={variant}
               font={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'primary-foreground' : 'foreground-muted'}
               className="text-center"

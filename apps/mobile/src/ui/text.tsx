@@ -41,8 +41,9 @@ const COLOR_CLASSES = {
 };
 
 export const NO_BREAK_SPACE = '\u00a0';
-/** A figure is never wrapped away from its unit. */
-const SPACE_BEFORE_UNIT = /(\d) (?=%|(?:GBq|MBq|mCi|Gy|mL|µL|kg|h)\b)/g;
+/** A figure is never wrapped away from its unit, or from the word that says what it is. */
+const SPACE_BESIDE_FIGURE =
+  /(\d(?= (?:%|(?:GBq|MBq|mCi|Gy|mL|µL|kg|h)\b))|\b(?:week|tumour|normal|lung)(?= \d)) /g;
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
@@ -67,7 +68,7 @@ export const Text = memo(function Text({
       className={`${VARIANTS[variant].className} ${fontClass} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     >
-      {typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`) : children}
+      {typeof children === 'string' ? children.replace(SPACE_BESIDE_FIGURE, `$1${NO_BREAK_SPACE}`) : children}
     </NativeText>
   );
 });

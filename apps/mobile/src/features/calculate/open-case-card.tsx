@@ -35,6 +35,7 @@ export function OpenCaseCard({ onSave }: { onSave: SaveDraft }): ReactNode {
     <ListCard>
       <ListRow
         title={openCase.label}
+        maxTitleLines={2}
         subtitle={isSaving ? 'Saving…' : settledStatus}
         subtitleColor={hasUnsavedChanges ? 'warning' : undefined}
         trailing={

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../../services/services-context';
 import { DialogClosingContext } from '../../../ui/dialog-host';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
@@ -38,7 +39,8 @@ function TimeZoneRow({
 
 export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const [entries] = useState(listTimeZones);
+  const { clock } = useServices();
+  const [entries] = useState(() => listTimeZones([props.selectedTimeZone, clock.getTimeZone()]));
   const [query, setQuery] = useState('');
   const cancel = (): void => props.onClose(null);
   useBackHandler(cancel);

@@ -1,5 +1,6 @@
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import { formatTimeZone, isKnownTimeZone } from '@yttria/dosimetry';
+import sortBy from 'lodash/sortBy';
 import { normalizeSearchText } from '../../../store/normalize-search-text';
 
 export interface TimeZoneEntry {
@@ -19,10 +20,10 @@ const UTC_ZONE = {
   mainCities: [],
 };
 
-/** Hermes has no `Intl.supportedValuesOf`, so the list is bundled. */
-export function listTimeZones(): TimeZoneEntry[] {
-  return [UTC_ZONE, ...rawTimeZones]
-    .map(({ name, group, countryName, alternativeName, abbreviation, mainCities }) => ({
+/** Hermes has no `Intl.supportedValuesOf`, so the list is bundled. `leadingNames` come first. */
+export function listTimeZones(leadingNames: string[]): TimeZoneEntry[] {
+  const entries = [UTC_ZONE, ...rawTimeZones].map(
+    ({ name, group, countryName, alternativeName, abbreviation, mainCities }) => ({
       title: formatTimeZone(name),
       subtitle: `${countryName} · ${alternativeName}`,
       names: [name, ...group],
@@ -31,8 +32,9 @@ export function listTimeZones(): TimeZoneEntry[] {
           ' ',
         ),
       ),
-    }))
-    .sort((left, right) => (left.title < right.title ? -1 : 1));
+    }),
+  );
+  return sortBy(entries, [({ names }) => !names.some((name) => leadingNames.includes(name)), 'title']);
 }
 
 export function filterTimeZones(entries: TimeZoneEntry[], query: string): TimeZoneEntry[] {

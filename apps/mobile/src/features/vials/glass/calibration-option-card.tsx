@@ -110,7 +110,7 @@ export function CalibrationOptionCard({
               formatBothUnits(vial.activityAtTreatmentGBq),
               targetDose && otherVials.length > 0 ? `${targetDose} in all` : targetDose,
             ])}
-            trailing={<DeviationBadge deviation={delivery} />}
+            badge={<DeviationBadge deviation={delivery} />}
           />
         </View>
         {delivery.severity !== 'none' && (

@@ -95,7 +95,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
         {isPreCalibration ? 'pre-calibration' : detail}
       </Text>
       {isNearest && (
-        <View className="absolute -right-1.5 -top-1.5 h-4 w-4 items-center justify-center rounded-full border border-primary bg-surface">
+        <View className="absolute -right-0.5 -top-1.5 h-3.5 w-3.5 items-center justify-center rounded-full bg-surface">
           <Icon name="star" size="tiny" color="primary" />
         </View>
       )}

@@ -30,5 +30,5 @@ export function getPlannedDayOffset(columns: ColumnLayout[], viewportWidth: numb
   const firstIndex = columns.findIndex(
     (_, index) => sumColumnWidths(columns.slice(index, plannedIndex)) < viewportWidth / 2,
   );
-  return plannedIndex < 0 ? 0 : sumColumnWidths(columns.slice(0, firstIndex));
+  return plannedIndex < 0 ? 0 : sumColumnWidths(columns.slice(0, firstIndex)) + GRID_SIZES.gap;
 }

@@ -11,6 +11,7 @@ import { Card } from '../../../ui/card';
 import { Chip } from '../../../ui/chip';
 import { PickerField } from '../../../ui/picker-field';
 import { Text } from '../../../ui/text';
+import { useIsNarrow } from '../../../ui/use-font-scale';
 import { usePickWallClock } from '../../shared/use-pick-wall-clock';
 
 const SHORTCUT_DAY_COUNTS = [0, 1, 2, 3, 4];
@@ -33,6 +34,7 @@ export function OrderingDayCard({
   onChange,
 }: OrderingDayCardProps): ReactNode {
   const pickWallClock = usePickWallClock(schedule.timeZone);
+  const sameDayLabel = useIsNarrow() ? 'Same' : 'Same day';
   const selectedDayCount = countCalendarDays(treatmentAt, orderDay);
 
   async function pickOrderDay(): Promise<void> {
@@ -53,7 +55,7 @@ export function OrderingDayCard({
         {SHORTCUT_DAY_COUNTS.map((dayCount) => (
           <Chip
             key={dayCount}
-            label={dayCount === 0 ? 'Same day' : `${dayCount}-day`}
+            label={dayCount === 0 ? sameDayLabel : `${dayCount}-day`}
             isSelected={dayCount === selectedDayCount}
             onPress={() => onChange(addCalendarDays(treatmentAt, dayCount))}
             isStretched
