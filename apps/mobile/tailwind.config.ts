@@ -33,13 +33,14 @@ export default {
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...mapValues(PALETTES.light, (_, name) => `var(--color-${name})`) },
-    fontFamily: FONT_FAMILIES,
     fontSize: mapValues(TYPE_SCALE, ({ fontSize, lineHeight }): [string, string] => [
       `${fontSize}px`,
       `${lineHeight}px`,
     ]),
     letterSpacing: { overline: '0.4px', figure: '-0.3px', display: '-1.5px' },
     extend: {
+      // In `extend`, because the native preset extends `mono` with the system's monospaced font.
+      fontFamily: FONT_FAMILIES,
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
       borderWidth: { 3: '3px' },
       spacing: mapValues(SIZES, (size) => `${size}px`),

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { AppProviders } from '../src/app-providers';
+import { TAB_ROLE } from '../src/ui/tab-bar';
 import { createFakeServices } from './fake-services';
 import { createFakeStorage } from './fake-storage';
 import { createStoredValues, ROOT_KEY } from './stored-values';
@@ -55,7 +56,7 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl('button', name);
 export const chooseOption = (name) => pressControl('radio', name);
-export const openTab = (name) => pressControl('tab', name);
+export const openTab = (name) => pressControl(TAB_ROLE, name);
 
 export async function fillFields(values) {
   for (const [label, text] of Object.entries(values)) {

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextProps } from './text';
 
-const SUBSCRIPT_STYLE = { transform: [{ translateY: 4 }] };
+// With large text Android stretches an inline view upwards, so the text is held at its bottom.
+const SUBSCRIPT_STYLE = { justifyContent: 'flex-end', transform: [{ translateY: 4 }] } as const;
 
 /** Text in which `M_T` is set as M with the subscript T. `children` follow the formula on the same line. */
 export function FormulaText({ formula, children, ...props }: TextProps & { formula: string }): ReactNode {

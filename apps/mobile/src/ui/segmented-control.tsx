@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
               }
             }}
             className="min-h-target shrink grow justify-center p-0.5"
-            surfaceClassName={`min-h-tile items-center justify-center rounded-badge px-2 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
+            surfaceClassName={`min-h-tile items-center justify-center rounded-badge px-1 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
           >
             <Text
               variant={variant}

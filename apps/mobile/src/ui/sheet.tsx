@@ -76,6 +76,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
       <BottomSheetScrollView bounces={false}>
         <View
           role="dialog"
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={{ paddingBottom: insets.bottom + SIZES.margin }}

@@ -18,7 +18,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: palette['input-border'], true: palette.primary }}

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** iOS has no accessibility trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   tabs: readonly { name: string; label: string; icon: IconName }[];
@@ -26,7 +29,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
               className="flex-1"
