@@ -10,7 +10,7 @@ export interface Reading {
 
 export interface AssayInput {
   reading: Reading;
-  /** The actual time given; null while the planned treatment time applies. */
+  /** The actual time given; while null, the later of the planned time and the reading's time applies. */
   adminAt: string | null;
   residualReading: Reading | null;
 }

@@ -52,6 +52,20 @@ describe('delivered activity', () => {
     expect(warnings).toMatchObject([{ code: 'deliveredDeviationDanger', detail: 'Right lobe: −23.8 %.' }]);
   });
 
+  it('does not assume that a vial was given before it was measured', () => {
+    const { warnings } = evaluateGlassCase({
+      lobeVial: createAssay(1.81, 'GBq', '2027-01-21T09:00:00-06:00'),
+    });
+
+    expect(warnings).toMatchObject([{ code: 'deliveredDeviationDanger', detail: 'Right lobe: −22.9 %.' }]);
+  });
+
+  it('warns when the entered time given is before the reading', () => {
+    const { warnings } = evaluateGlassCase({ lobeVial: { ...createAssay(2.32), adminAt: MORNING } });
+
+    expect(warnings).toMatchObject([{ code: 'lateReading', detail: expect.stringContaining('2.0 h later') }]);
+  });
+
   it('removes the residual once from the lung dose', () => {
     const { check } = evaluateGlassCase(
       { lobeVial: createAssay(3), segmentVial: createAssay(1) },

@@ -55,6 +55,11 @@ function listConversionSteps(reading: Reading | null, symbol: string): Calculati
   return [step];
 }
 
+/** The planned time, unless the vial was still being measured after it. */
+function getAssumedAdminAt(treatmentAt: string, { measuredAt }: Reading): string {
+  return calculateElapsedHours(treatmentAt, measuredAt) > 0 ? measuredAt : treatmentAt;
+}
+
 function checkItem(
   item: AssayItem,
   assay: AssayInput,
@@ -69,7 +74,7 @@ function checkItem(
     { description: 'Ordered activity, decayed from calibration to the time measured', symbol: 'Expected' },
   );
   const deviation = calculateDeviation(measurement.measuredActivityGBq, expected.value);
-  const adminAt = assay.adminAt ?? input.treatmentAt;
+  const adminAt = assay.adminAt ?? getAssumedAdminAt(input.treatmentAt, reading);
   const delivered = calculateDeliveredActivity({
     ...measurement,
     adminAt,

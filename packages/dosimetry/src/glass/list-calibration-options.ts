@@ -9,7 +9,7 @@ export interface CalibrationOption extends SufficientVialResult {
   delivery: Delivery | null;
 }
 
-interface CalibrationOptionsInput {
+export interface CalibrationOptionsInput {
   target: OrderTarget;
   calibrationDateTimes: readonly string[];
   treatmentAt: string;

@@ -1,7 +1,7 @@
 import type { TreatmentCheck } from '../assay/evaluate-treatment-check';
 import type { OrderResult } from '../order/evaluate-order';
 import type { Plan } from '../plan/calculate-plan';
-import { getDeviationWarnings } from './deviation-warnings';
+import { getCheckWarnings } from './check-warnings';
 import { getLungWarnings } from './lung-warnings';
 import { getOrderWarnings } from './order-warnings';
 import type { Warning } from './warning';
@@ -17,8 +17,7 @@ export function getCaseWarnings(
   const warnings = [
     ...getLungWarnings(plan.input, { planned: plan, ordered, measured: check }),
     ...(order ? getOrderWarnings(order) : []),
-    ...getDeviationWarnings('reading', check?.items ?? []),
-    ...getDeviationWarnings('delivered', check?.deliveries ?? []),
+    ...(check ? getCheckWarnings(check) : []),
   ];
   return [
     ...warnings.filter((warning) => warning.severity === 'danger'),

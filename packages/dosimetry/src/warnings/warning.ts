@@ -10,6 +10,7 @@ export interface Warning {
     | 'lungShunt'
     | 'resinVialCount'
     | 'vialAvailability'
+    | 'lateReading'
     | `${'order' | 'reading' | 'delivered'}Deviation${'Warning' | 'Danger'}`;
   severity: 'warning' | 'danger';
   title: string;

@@ -118,6 +118,14 @@ export function BeforeTreatmentCard({ entry, savedCase }: AssayCardProps): React
   const { zoneNote } = useCaseClock(savedCase.timeZone);
   const expectedGBq = calculateExpectedActivity(item, form.reading.measuredAt);
 
+  function changeReading(reading: ReadingForm): void {
+    // Both readings normally come from one calibrator, so a blank residual follows the unit.
+    updateForm({
+      reading,
+      residual: form.residual.text === '' ? { ...form.residual, unit: reading.unit } : form.residual,
+    });
+  }
+
   return (
     <Card>
       <Text role="heading" variant="label">
@@ -138,13 +146,17 @@ export function BeforeTreatmentCard({ entry, savedCase }: AssayCardProps): React
         error={readingError}
         form={form.reading}
         savedCase={savedCase}
-        onChange={(reading) => updateForm({ reading })}
+        onChange={changeReading}
       />
     </Card>
   );
 }
 
-export function AfterTreatmentCard({ entry, savedCase }: AssayCardProps): ReactNode {
+export function AfterTreatmentCard({
+  entry,
+  savedCase,
+  assumedAdminAt,
+}: AssayCardProps & { assumedAdminAt: string }): ReactNode {
   const { form, residualError, updateForm } = entry;
   return (
     <ListCard>
@@ -155,10 +167,10 @@ export function AfterTreatmentCard({ entry, savedCase }: AssayCardProps): ReactN
       >
         <DateTimeField
           label="Time given"
-          value={form.adminAt ?? savedCase.treatmentAt}
-          note={form.adminAt === null ? 'as planned' : undefined}
+          value={form.adminAt ?? assumedAdminAt}
+          note={form.adminAt === null ? 'assumed' : undefined}
           savedCase={savedCase}
-          onChange={(adminAt) => updateForm({ adminAt: adminAt === savedCase.treatmentAt ? null : adminAt })}
+          onChange={(adminAt) => updateForm({ adminAt })}
         />
         <ReadingFields
           activityLabel="Residual activity"

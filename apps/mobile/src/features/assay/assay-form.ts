@@ -1,7 +1,7 @@
 import {
-  calculateElapsedHours,
   convertReading,
   convertToZonedDateTime,
+  isPlausibleInterval,
   isResidualAboveMeasurement,
   type ActivityUnit,
   type DecimalSeparator,
@@ -10,9 +10,6 @@ import {
 import type { Assay } from '../../store/cases/assay-schema';
 import type { Case } from '../../store/cases/case-schema';
 import { formatFieldText, isBlank, validateField } from '../../store/draft/field-text';
-
-/** Within this many hours of the planned treatment, a reading is assumed to be taken now. */
-const TREATMENT_DAY_HOURS = 48;
 
 export interface ReadingForm {
   text: string;
@@ -34,8 +31,7 @@ export interface ValidatedAssayForm {
 }
 
 export function getDefaultMeasuredAt({ treatmentAt, timeZone }: Case, now: string): string {
-  const isNearTreatment = Math.abs(calculateElapsedHours(now, treatmentAt)) <= TREATMENT_DAY_HOURS;
-  return isNearTreatment ? convertToZonedDateTime(now, timeZone) : treatmentAt;
+  return isPlausibleInterval(now, treatmentAt) ? convertToZonedDateTime(now, timeZone) : treatmentAt;
 }
 
 export function createAssayForm(

@@ -1,8 +1,8 @@
 import {
   formatActivity,
+  formatDateTime,
   formatDeviation,
   formatDose,
-  formatTime,
   hasDangerWarning,
   type AssayItem,
   type CaseResult,
@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { ResultCard } from '../../ui/result-card';
 import { formatActivityResult } from '../shared/format-labels';
 
-const DOSE_LABELS = { whole: 'Dose', tumour: 'Tumour dose', normal: 'Normal-tissue dose' } as const;
+const DOSE_LABELS = { whole: 'Dose', tumour: 'Tumour dose', normal: 'Normal dose' } as const;
 
 interface AssayResultProps {
   result: CaseResult;
@@ -42,7 +42,7 @@ export function AssayResultCard({
       return 'This vial alone gives';
     }
     return delivery.activityGBq === checkedItem.activityGBq
-      ? `At ${formatTime(checkedItem.adminAt, use24h)} this gives`
+      ? `Given ${formatDateTime(checkedItem.adminAt, use24h, 'dayMonth')}`
       : 'Together the vials give';
   }
 
@@ -52,7 +52,10 @@ export function AssayResultCard({
       result={activityGBq === undefined ? null : formatActivityResult(activityGBq)}
       details={[
         { label: 'Planned', value: delivery ? formatActivity(delivery.requiredActivityGBq) : null },
-        { label: 'Dose', value: targetDose ? formatDose(targetDose.doseGy) : null },
+        {
+          label: DOSE_LABELS[targetDose?.compartment ?? 'whole'],
+          value: targetDose ? formatDose(targetDose.doseGy) : null,
+        },
         { label: 'From target', value: delivery ? formatDeviation(delivery.deviationPct) : null },
       ]}
       isDanger={hasDangerWarning(warnings)}

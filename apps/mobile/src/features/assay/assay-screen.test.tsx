@@ -11,8 +11,10 @@ import {
   renderApp,
 } from '../../../test/render-app';
 
+const TREATMENT_INSTANT = '2027-01-20T16:00:00.000Z';
+
 const openCheck = (savedCase = SAMPLE_CASES.glass, options = {}) =>
-  renderApp({ path: `/case/${savedCase.id}/assay`, cases: [savedCase], ...options });
+  renderApp({ path: `/case/${savedCase.id}/assay`, cases: [savedCase], now: TREATMENT_INSTANT, ...options });
 
 async function enterWrongWeekReading() {
   await chooseOption('Segment 4');
@@ -26,7 +28,7 @@ it('recognises a vial of the next calibration week', async () => {
 
   await enterWrongWeekReading();
 
-  expect(getControl('summary', 'At 10:00 this gives: 6.99 GBq')).toBeVisible();
+  expect(getControl('summary', 'Given Wed 20 Jan, 10:00: 6.99 GBq')).toBeVisible();
   expect(getControl('alert', 'This reading does not match the order.')).toHaveTextContent(
     /15 GBq vial calibrated Sun 17 Jan, one week later/,
   );
@@ -38,9 +40,7 @@ it('saves the check with the case and leaves the order', async () => {
   await enterWrongWeekReading();
   await pressButton('Save check');
 
-  expect(readStoredRoot(services).cases).toEqual([
-    { ...CHECKED_CASE, updatedAt: '2027-01-13T15:00:00.000Z' },
-  ]);
+  expect(readStoredRoot(services).cases).toEqual([{ ...CHECKED_CASE, updatedAt: TREATMENT_INSTANT }]);
 });
 
 it('recognises another territory’s resin draw', async () => {
@@ -58,7 +58,7 @@ it('subtracts the measured residual at the actual time given', async () => {
   await fillFields({ 'Measured activity': '2.3', 'Residual activity': '0.3' });
   await pickDateTime('Time given', '2027-01-20T12:00');
 
-  expect(getControl('summary', 'At 12:00 this gives: 1.96 GBq')).toBeVisible();
+  expect(getControl('summary', 'Given Wed 20 Jan, 12:00: 1.96 GBq')).toBeVisible();
 });
 
 it('does not save a residual above the measurement', async () => {
@@ -72,12 +72,19 @@ it('does not save a residual above the measurement', async () => {
   expect(readStoredRoot(services).cases[0].assays).toEqual({});
 });
 
-it('points out a reading taken the day after the planned treatment', async () => {
-  await openCheck(SAMPLE_CASES.glass, { now: '2027-01-21T15:00:00.000Z' });
+it('says when today is not the planned day', async () => {
+  await openCheck(SAMPLE_CASES.glass, { now: '2027-01-19T15:00:00.000Z' });
 
-  await fillFields({ 'Measured activity': '1.8' });
+  expect(screen.getByText('This treatment is planned for Wed 20 Jan 2027, not today.')).toBeVisible();
+});
 
-  expect(screen.getByText('Measured after the time given.')).toBeVisible();
+it('gives a blank residual the unit of the reading', async () => {
+  await openCheck();
+
+  await chooseOption('mCi');
+  await pressButton('After treatment');
+
+  expect(screen.getByLabelText('Residual activity, mCi')).toBeVisible();
 });
 
 it('asks before an unsaved reading is left behind', async () => {
@@ -103,6 +110,16 @@ it('asks before a save removes the reading of a replaced vial', async () => {
   await renderApp({ path: '/vials/glass', cases: [CHECKED_CASE], draftCase: CHECKED_CASE });
   await chooseOption(/^Segment 4/);
   await chooseOption(/ 20 GBq vial on Wed 20 Jan/);
+  await pressButton('Confirm order');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Remove treatment-day readings?')).toBeVisible();
+});
+
+it('asks before a save removes the readings of an order that moved to another day', async () => {
+  await renderApp({ path: '/vials/glass', cases: [CHECKED_CASE], draftCase: CHECKED_CASE });
+  await pickDateTime('Wed 20 Jan · 10:00', '2027-01-22T10:00');
   await pressButton('Confirm order');
 
   await pressButton('Save');

@@ -1,13 +1,21 @@
-import { evaluateCase, evaluateTreatmentCheck, getCaseWarnings, listAssayItems } from '@yttria/dosimetry';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import {
+  convertToZonedDateTime,
+  evaluateCase,
+  evaluateTreatmentCheck,
+  formatDate,
+  getCaseWarnings,
+  getLocalDate,
+  listAssayItems,
+} from '@yttria/dosimetry';
+import isEmpty from 'lodash/isEmpty';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useServices } from '../../services/services-context';
 import type { Case } from '../../store/cases/case-schema';
 import { saveAssays } from '../../store/cases/case-thunks';
 import { useAppDispatch } from '../../store/hooks';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChipScroller } from '../../ui/chip-scroller';
-import { useConfirm } from '../../ui/confirm-sheet';
 import { Footer } from '../../ui/footer';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
@@ -16,6 +24,7 @@ import { CaseGate } from '../cases/case-gate';
 import { goBack } from '../shared/navigation';
 import { getLimitGroup, listCheckGroups } from '../shared/step-groups';
 import { UnavailableScreen } from '../shared/unavailable-screen';
+import { useConfirmLeave } from '../shared/use-confirm-leave';
 import { useIsResultCompact } from '../shared/use-is-result-compact';
 import { WarningList } from '../shared/warning-list';
 import { StepGroupList, WorkingCard } from '../shared/working-card';
@@ -25,22 +34,17 @@ import { AssayResultCard, DeliveredDoses } from './assay-result';
 import { ReadingFindings } from './reading-findings';
 import { useAssayForms } from './use-assay-forms';
 
-function useConfirmLeave(hasUnsavedChanges: boolean): void {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Leave without saving?',
-      message: 'The readings you entered have not been saved.',
-      confirmLabel: 'Discard readings',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
+function PlannedDayNotice({ savedCase: { treatmentAt, timeZone, assays } }: { savedCase: Case }): ReactNode {
+  const today = getLocalDate(convertToZonedDateTime(useServices().clock.getNow(), timeZone));
+  return (
+    isEmpty(assays) &&
+    today !== getLocalDate(treatmentAt) && (
+      <Banner
+        tone="warning"
+        message={`This treatment is planned for ${formatDate(treatmentAt)}, not today.`}
+      />
+    )
+  );
 }
 
 function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
@@ -88,6 +92,7 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
   return (
     <Screen
       header={<Header title="Treatment-day check" onBack={goBack} />}
+      isPinnedCompact={isCompact}
       pinned={<AssayResultCard result={result} item={entry.item} isCompact={isCompact} />}
       footer={
         <Footer>
@@ -95,6 +100,7 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
         </Footer>
       }
     >
+      <PlannedDayNotice savedCase={savedCase} />
       {entries.length > 1 && (
         <ChipScroller
           accessibleName="Vial or draw"
@@ -110,7 +116,12 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
       )}
       <BeforeTreatmentCard entry={entry} savedCase={savedCase} />
       {checkedItem && <ReadingFindings item={checkedItem} />}
-      <AfterTreatmentCard key={entry.item.id} entry={entry} savedCase={savedCase} />
+      <AfterTreatmentCard
+        key={entry.item.id}
+        entry={entry}
+        savedCase={savedCase}
+        assumedAdminAt={checkedItem?.adminAt ?? savedCase.treatmentAt}
+      />
       <DeliveredDoses result={result} item={entry.item} />
       <WarningList warnings={result.warnings} />
       <WorkingCard>

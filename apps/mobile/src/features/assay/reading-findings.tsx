@@ -1,10 +1,4 @@
-import {
-  calculateElapsedHours,
-  formatDate,
-  formatDeviation,
-  type CheckedItem,
-  type LikelyCause,
-} from '@yttria/dosimetry';
+import { formatDate, formatDeviation, type CheckedItem, type LikelyCause } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
 
@@ -33,18 +27,5 @@ export function ReadingFindings({ item }: { item: CheckedItem }): ReactNode {
     ...item.likelyCauses.map(describeCause),
     ...(item.severity === 'none' ? [] : ['Check the vial label.']),
   ];
-  const isMeasuredAfterGiven = calculateElapsedHours(item.adminAt, item.assay.reading.measuredAt) > 0;
-
-  return (
-    <>
-      <Banner {...VERDICTS[item.severity]} message={sentences.join(' ')} />
-      {isMeasuredAfterGiven && (
-        <Banner
-          tone="warning"
-          title="Measured after the time given."
-          message="If the treatment is later than planned, set the time given under After treatment."
-        />
-      )}
-    </>
-  );
+  return <Banner {...VERDICTS[item.severity]} message={sentences.join(' ')} />;
 }

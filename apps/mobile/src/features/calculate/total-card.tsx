@@ -1,7 +1,12 @@
 import { formatDose, hasDangerWarning, WARNING_THRESHOLDS } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { selectDraft, selectPlan, selectWarnings } from '../../store/draft/draft-selectors';
+import {
+  selectDraft,
+  selectOrderResult,
+  selectPlan,
+  selectWarnings,
+} from '../../store/draft/draft-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { Figure } from '../../ui/figure';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -13,13 +18,43 @@ import { openTerritory, selectDraftProblem } from './draft-problem';
 
 const LIMIT_GY = WARNING_THRESHOLDS.lungDoseGy;
 
+function LungDoseLine({
+  label,
+  doseGy,
+  isDanger,
+}: {
+  label: string;
+  doseGy: number | undefined;
+  isDanger: boolean;
+}): ReactNode {
+  const { color, mutedColor } = getResultColors(isDanger);
+  const dose = doseGy === undefined ? null : formatDose(doseGy);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${dose ?? 'no result'}`}
+      className="flex-row items-baseline gap-2"
+    >
+      <Text variant="caption" color={mutedColor} className="flex-1">
+        {label}
+      </Text>
+      <Figure variant="label" color={color}>
+        {dose ?? NO_VALUE}
+      </Figure>
+      <Text variant="caption" color={mutedColor}>
+        of {LIMIT_GY} Gy
+      </Text>
+    </View>
+  );
+}
+
 export function TotalCard(): ReactNode {
   const product = useAppSelector((state) => selectDraft(state).product);
   const plan = useAppSelector(selectPlan);
+  const order = useAppSelector(selectOrderResult);
   const problem = useAppSelector(selectDraftProblem);
   const isDanger = useAppSelector((state) => hasDangerWarning(selectWarnings(state)));
-  const { color, mutedColor } = getResultColors(isDanger);
-  const lungDose = plan && formatDose(plan.lungDoseGy);
 
   return (
     <ResultCard
@@ -32,20 +67,11 @@ export function TotalCard(): ReactNode {
       }
       isDanger={isDanger}
     >
-      <View accessible role="group" aria-label={`Lung dose: ${lungDose ?? 'no result'}`} className="gap-1.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="caption" color={mutedColor} className="flex-1">
-            Lung dose
-          </Text>
-          <Figure variant="label" color={color}>
-            {lungDose ?? NO_VALUE}
-          </Figure>
-          <Text variant="caption" color={mutedColor}>
-            of {LIMIT_GY} Gy
-          </Text>
-        </View>
-        <ProgressBar value={plan?.lungDoseGy ?? 0} max={LIMIT_GY} isDanger={isDanger} />
-      </View>
+      <LungDoseLine label="Lung dose" doseGy={plan?.lungDoseGy} isDanger={isDanger} />
+      {order?.product === 'glass' && (
+        <LungDoseLine label="With these vials" doseGy={order.lungDoseGy} isDanger={isDanger} />
+      )}
+      <ProgressBar value={(order ?? plan)?.lungDoseGy ?? 0} max={LIMIT_GY} isDanger={isDanger} />
     </ResultCard>
   );
 }

@@ -20,7 +20,8 @@ export function useSaveDraft(onMissingLabel: () => void): SaveDraft {
   function confirmCheckRemoval(): Promise<boolean> {
     return confirm({
       title: 'Remove treatment-day readings?',
-      message: 'The saved case has readings for vials that are no longer in this order. Saving removes them.',
+      message:
+        'The vials or the treatment time have changed since the readings were taken. Saving removes the readings that no longer apply.',
       confirmLabel: 'Save and remove',
       isDestructive: true,
     });

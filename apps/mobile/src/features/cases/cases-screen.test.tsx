@@ -113,6 +113,16 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Vials give: 3.45 GBq')).toBeVisible();
   });
 
+  it('says when the editor holds unsaved changes to the case', async () => {
+    await renderApp({
+      path: '/case/case-1',
+      cases: [createCase()],
+      draftCase: createCase({ lungShuntPct: 5 }),
+    });
+
+    expect(screen.getByText('This case has unsaved changes in Calculate.')).toBeVisible();
+  });
+
   it('duplicates with new ids and without the order or the check', async () => {
     const services = await renderApp({ path: '/case/sample-glass', cases: [CHECKED_CASE] });
 

@@ -11,7 +11,10 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Case } from '../../store/cases/case-schema';
+import { selectDraft, selectHasUnsavedChanges } from '../../store/draft/draft-selectors';
+import { useAppSelector } from '../../store/hooks';
 import { Anchor } from '../../ui/anchor';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Footer } from '../../ui/footer';
 import { Header } from '../../ui/header';
@@ -45,6 +48,9 @@ function Summary({ savedCase }: { savedCase: Case }): ReactNode {
   const { label, product, treatmentAt, timeZone } = savedCase;
   const actions = useCaseActions();
   const { use24h, zoneNote } = useCaseClock(timeZone);
+  const isBeingEdited = useAppSelector(
+    (state) => selectDraft(state).id === savedCase.id && selectHasUnsavedChanges(state),
+  );
   const result = useMemo(() => evaluateCase(savedCase), [savedCase]);
   const { plan, order, check, warnings } = result;
 
@@ -91,6 +97,13 @@ function Summary({ savedCase }: { savedCase: Case }): ReactNode {
         details={listResultDetails(result)}
         isDanger={hasDangerWarning(warnings)}
       />
+      {isBeingEdited && (
+        <Banner
+          tone="warning"
+          title="This case has unsaved changes in Calculate."
+          message="The summary and the PDF show it as it was last saved."
+        />
+      )}
       <WarningList warnings={warnings} />
       <OrderSummary savedCase={savedCase} order={order} />
       {check && <CheckSummary check={check} use24h={use24h} />}

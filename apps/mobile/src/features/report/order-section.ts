@@ -24,7 +24,7 @@ import {
   formatElapsedHours,
   listAssayLines,
 } from '../shared/format-labels';
-import { ACTIVITY_COLUMNS, NOT_APPLICABLE } from './plan-section';
+import { ACTIVITY_COLUMNS, NOT_APPLICABLE, renderDose } from './plan-section';
 import {
   createHeading,
   createParagraph,
@@ -35,11 +35,7 @@ import {
 } from './report-blocks';
 import type { ReportContext } from './report-context';
 
-const DOSE_COLUMN: Column<Delivery> = {
-  header: 'Dose Gy',
-  renderCell: ({ doses: [targetDose] }) =>
-    targetDose ? formatValue(targetDose.doseGy, 'Gy') : NOT_APPLICABLE,
-};
+const DOSE_COLUMN: Column<Delivery> = { header: 'Dose Gy', renderCell: ({ doses }) => renderDose(doses[0]) };
 
 function listCheckColumns({ check, layout }: ReportContext): Column<Delivery>[] {
   const createColumn = (

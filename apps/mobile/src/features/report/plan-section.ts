@@ -3,6 +3,7 @@ import {
   formatInput,
   formatValue,
   listPlannedDoses,
+  type CompartmentDose,
   type TerritoryResult,
 } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
@@ -36,11 +37,8 @@ function renderPartitionInput(
   return model === 'partition' && value !== null ? formatInput(value, minDecimalCount) : NOT_APPLICABLE;
 }
 
-function renderOtherDose(territory: TerritoryResult): string {
-  const otherDose = listPlannedDoses(territory)[1];
-  return otherDose
-    ? TARGET_PREFIXES[otherDose.compartment] + formatValue(otherDose.doseGy, 'Gy')
-    : NOT_APPLICABLE;
+export function renderDose(dose: CompartmentDose | undefined): string {
+  return dose ? TARGET_PREFIXES[dose.compartment] + formatValue(dose.doseGy, 'Gy') : NOT_APPLICABLE;
 }
 
 export function createPlanSection({ savedCase, plan, layout }: ReportContext): Block {
@@ -69,7 +67,7 @@ export function createPlanSection({ savedCase, plan, layout }: ReportContext): B
       renderCell: ({ doseTarget, targetDoseGy }) =>
         TARGET_PREFIXES[doseTarget] + formatInput(targetDoseGy, 1),
     },
-    { header: 'Other Gy', renderCell: renderOtherDose },
+    { header: 'Other Gy', renderCell: (territory) => renderDose(listPlannedDoses(territory)[1]) },
     ...ACTIVITY_COLUMNS,
   ];
   return joinBlocks([

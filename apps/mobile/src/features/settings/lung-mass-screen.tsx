@@ -11,6 +11,7 @@ import { NumberField } from '../../ui/number-field';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { goBack } from '../shared/navigation';
+import { useConfirmLeave } from '../shared/use-confirm-leave';
 import { useSavePrefs } from '../shared/use-save-prefs';
 
 export function LungMassScreen(): ReactNode {
@@ -19,6 +20,7 @@ export function LungMassScreen(): ReactNode {
   const savedMassKg = useAppSelector((state) => selectPrefs(state).defaultLungMassKg);
   const [text, setText] = useState(formatFieldText(savedMassKg, decimalSeparator, 1));
   const { value, error } = validateField(text, 'lungMassKg', decimalSeparator);
+  useConfirmLeave(value !== savedMassKg);
 
   function saveLungMass(): void {
     if (value !== null) {

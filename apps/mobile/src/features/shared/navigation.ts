@@ -10,6 +10,9 @@ export function goToTab(path: TabPath): void {
   router.navigate(path);
 }
 
+/** Does nothing on a tab, so a double tap closes only the screen that it was meant for. */
 export function goBack(): void {
-  router.back();
+  if (router.canDismiss()) {
+    router.back();
+  }
 }

@@ -70,7 +70,7 @@ export function OrderRows({ order }: { order: OrderResult }): ReactNode {
     <DividedList>
       <ListRow
         leading={<Tile content="vial" />}
-        title={`${formatCount(order.vialsNeeded, 'vial')} for ${formatDate(order.calibrationAt, 'dayMonth')}`}
+        title={`${formatCount(order.vialsNeeded, 'vial')}, calibrated ${formatDate(order.calibrationAt, 'dayMonth')}`}
         subtitle={`${formatElapsedHours(order.elapsedHours)}\n${formatSphereCount(order.sphereCount)} spheres`}
         value={formatQuantity(order.volumeToDrawMl, 'mL')}
         detail={formatMicrolitres(order.volumeToDrawMl)}

@@ -14,17 +14,15 @@ import { ResultCard } from '../../ui/result-card';
 import { formatProblem } from '../calculate/draft-problem';
 import { formatActivityResult } from '../shared/format-labels';
 import { getLimitGroup } from '../shared/step-groups';
-import { useIsResultCompact } from '../shared/use-is-result-compact';
 import { StepGroupList } from '../shared/working-card';
 
-export function TerritoryResult({
-  id,
-  onRequestFocus,
-}: {
+interface TerritoryResultProps {
   id: string;
+  isCompact: boolean;
   onRequestFocus: (fieldName: FieldName) => void;
-}): ReactNode {
-  const isCompact = useIsResultCompact();
+}
+
+export function TerritoryResult({ id, isCompact, onRequestFocus }: TerritoryResultProps): ReactNode {
   const model = useAppSelector((state) => selectTerritoryDraft(state, id)?.model);
   const result = useAppSelector((state) => selectTerritoryResult(state, id));
   const lungDoseGy = useAppSelector((state) => selectPlan(state)?.lungDoseGy);

@@ -79,6 +79,21 @@ it('keeps partition values while the model is single-compartment', async () => {
   expect(getField('Tumour volume')).toHaveDisplayValue('260');
 });
 
+it('keeps the unused partition values and target through a save', async () => {
+  await openPartitionLobe();
+  await chooseOption('Normal tissue');
+  await chooseOption('Single-compartment');
+  await pressButton('Done');
+  await pressButton('Save');
+  await pressButton('View summary');
+  await pressButton('Edit');
+
+  await pressButton('Right lobe');
+  await chooseOption('Partition');
+
+  expect(screen.getByLabelText('Tumour: 656.0 Gy')).toBeVisible();
+});
+
 it('divides the activity by 1 − R', async () => {
   await openWholeLobe();
 

@@ -19,6 +19,7 @@ import { DraftWarnings } from '../calculate/draft-warnings';
 import { useChangeInput } from '../calculate/use-change-input';
 import { goBack } from '../shared/navigation';
 import { UnavailableScreen } from '../shared/unavailable-screen';
+import { useIsResultCompact } from '../shared/use-is-result-compact';
 import { WorkingCard } from '../shared/working-card';
 import type { FocusRequest } from './draft-number-field';
 import { LungsForm } from './lungs-form';
@@ -63,21 +64,33 @@ function RemoveButton({ id }: { id: string }): ReactNode {
 export function TerritoryScreen(): ReactNode {
   const { id, focus } = useLocalSearchParams<{ id: string; focus?: FieldName }>();
   const [focusRequest, setFocusRequest] = useState<FocusRequest>({ fieldName: focus });
+  const isCompact = useIsResultCompact();
   const exists = useAppSelector((state) => selectTerritoryDraft(state, id) !== undefined);
+  const [existedOnMount] = useState(exists);
   if (!exists) {
+    // A territory that has just been removed shows nothing while its screen closes.
     return (
-      <UnavailableScreen
-        headerTitle="Territory"
-        title="Territory not found"
-        message="It is not part of the case in the editor."
-      />
+      !existedOnMount && (
+        <UnavailableScreen
+          headerTitle="Territory"
+          title="Territory not found"
+          message="It is not part of the case in the editor."
+        />
+      )
     );
   }
 
   return (
     <Screen
       header={<TerritoryHeader id={id} />}
-      pinned={<TerritoryResult id={id} onRequestFocus={(fieldName) => setFocusRequest({ fieldName })} />}
+      isPinnedCompact={isCompact}
+      pinned={
+        <TerritoryResult
+          id={id}
+          isCompact={isCompact}
+          onRequestFocus={(fieldName) => setFocusRequest({ fieldName })}
+        />
+      }
     >
       <TerritoryForm
         id={id}

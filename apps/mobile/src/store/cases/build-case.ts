@@ -1,9 +1,10 @@
 import type { Plan, TerritoryResult } from '@yttria/dosimetry';
+import type { TerritoryDraft } from '../draft/draft-schema';
 import type { Assays } from './assay-schema';
 import type { Case, Territory } from './case-schema';
 import type { VialOrder } from './order-schema';
 
-function buildTerritory(result: TerritoryResult): Territory {
+function buildTerritory(result: TerritoryResult, draft: TerritoryDraft | undefined): Territory {
   const { id, name, model, perfusedVolumeMl, tumourVolumeMl, tnRatio, targetDoseGy, doseTarget } = result;
   return {
     id,
@@ -14,6 +15,7 @@ function buildTerritory(result: TerritoryResult): Territory {
     tnRatio,
     targetDoseGy,
     doseTarget,
+    ...(model === 'single' && draft?.doseTarget === 'normal' && { inactiveDoseTarget: 'normal' }),
     computedActivityGBq: result.activityGBq,
   };
 }
@@ -36,7 +38,7 @@ export function getRetainedAssays(savedCase: Case | undefined, order: VialOrder 
 type DraftFields = Pick<
   Case,
   'id' | 'label' | 'treatmentAt' | 'timeZone' | 'vialOrder' | 'previousVialOrder'
->;
+> & { territories?: TerritoryDraft[] };
 
 /** The record that saving `draft` stores. `savedCase` is the version that it replaces, if any. */
 export function buildCase(draft: DraftFields, plan: Plan, savedCase: Case | undefined, now: string): Case {
@@ -52,7 +54,7 @@ export function buildCase(draft: DraftFields, plan: Plan, savedCase: Case | unde
     lungMassKg,
     priorLungDoseGy,
     residualPct,
-    territories: plan.territories.map(buildTerritory),
+    territories: plan.territories.map((result, index) => buildTerritory(result, draft.territories?.[index])),
     vialOrder,
     previousVialOrder,
     assays: getRetainedAssays(savedCase, vialOrder),

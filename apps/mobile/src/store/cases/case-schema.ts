@@ -23,6 +23,8 @@ const territorySchema = z.object({
   tnRatio: createInputSchema('tnRatio').nullable(),
   targetDoseGy: createInputSchema('targetDoseGy'),
   doseTarget: z.enum(['tumour', 'normal', 'whole']),
+  /** Present on a single-compartment territory whose partition model had a normal-tissue target. */
+  inactiveDoseTarget: z.literal('normal').optional(),
   computedActivityGBq: z.number(),
 });
 

@@ -96,7 +96,7 @@ export function createDraftFromCase(savedCase: Case, decimalSeparator: DecimalSe
       tumourVolumeMl: formatText(territory.tumourVolumeMl),
       tnRatio: formatText(territory.tnRatio),
       targetDoseGy: formatText(territory.targetDoseGy),
-      doseTarget: territory.doseTarget === 'normal' ? 'normal' : 'tumour',
+      doseTarget: (territory.inactiveDoseTarget ?? territory.doseTarget) === 'normal' ? 'normal' : 'tumour',
     })),
     vialOrder,
     previousVialOrder,

@@ -73,8 +73,9 @@ function validateTerritory(
     name,
     model,
     perfusedVolumeMl,
-    tumourVolumeMl: fields.tumourVolumeMl?.value ?? null,
-    tnRatio: fields.tnRatio?.value ?? null,
+    // The single-compartment model ignores these two, but they are saved for a switch back.
+    tumourVolumeMl: validateField(territory.tumourVolumeMl, 'tumourVolumeMl', separator).value,
+    tnRatio: validateField(territory.tnRatio, 'tnRatio', separator).value,
     targetDoseGy,
     doseTarget: model === 'single' ? 'whole' : territory.doseTarget,
   };

@@ -1,28 +1,32 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ListCard } from '../../../ui/list-card';
 import { ListRow } from '../../../ui/list-row';
+import { NumberField } from '../../../ui/number-field';
 import { TextButton } from '../../../ui/text-button';
 import { useCaseClock } from '../../shared/use-case-clock';
-import { ElapsedHoursField } from './elapsed-hours-field';
+import type { ElapsedHoursField } from './use-elapsed-hours';
 import type { OrderSchedule } from './use-order-schedule';
 import { formatSchedule } from './use-supplier-schedule';
+
+/** The decimal pads have no minus sign, which a time before calibration needs. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface CalibrationCardProps {
   orderSchedule: OrderSchedule;
   /** Null when the calibration time falls in a daylight-saving gap. */
   calibrationAt: string | null;
-  treatmentAt: string;
   timeZone: string;
-  onChangeTreatmentAt: (treatmentAt: string) => void;
+  hoursField: ElapsedHoursField | null;
 }
 
 export function CalibrationCard({
   orderSchedule: { schedule, editSchedule },
   calibrationAt,
-  ...fieldProps
+  timeZone,
+  hoursField,
 }: CalibrationCardProps): ReactNode {
-  const { use24h, formatClocks } = useCaseClock(fieldProps.timeZone);
+  const { use24h, formatClocks } = useCaseClock(timeZone);
   return (
     <ListCard>
       <ListRow
@@ -36,9 +40,15 @@ export function CalibrationCard({
           <TextButton label="Change" accessibleName="Change calibration time" onPress={editSchedule} />
         }
       />
-      {calibrationAt !== null && (
+      {hoursField && (
         <View className="py-gap">
-          <ElapsedHoursField {...fieldProps} calibrationAt={calibrationAt} />
+          <NumberField
+            label="Hours after calibration"
+            unit="h"
+            keyboardType={SIGNED_KEYBOARD_TYPE}
+            selectTextOnFocus
+            {...hoursField}
+          />
         </View>
       )}
     </ListCard>

@@ -51,6 +51,7 @@ export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
   return (
     <View
       role="dialog"
+      collapsable={false}
       aria-label="Time zone"
       onAccessibilityEscape={cancel}
       className="flex-1 bg-background"

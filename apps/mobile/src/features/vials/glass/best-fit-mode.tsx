@@ -1,5 +1,6 @@
 import { formatActivity, MAX_VIALS_PER_TERRITORY, MIN_PROPOSED_FRACTION } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
+import { Icon } from '../../../ui/icon';
 import { ListCard } from '../../../ui/list-card';
 import { ListRow } from '../../../ui/list-row';
 import { Tile } from '../../../ui/tile';
@@ -24,6 +25,15 @@ export function BestFitMode({ picker }: { picker: GlassPicker }): ReactNode {
           />
         );
       })}
+      {picker.vials.some(({ mode }) => mode !== 'bestFit') && (
+        <ListRow
+          leading={<Icon name="refresh" color="primary" />}
+          title="Undo your changes to the proposal"
+          titleColor="primary"
+          hasChevron={false}
+          onPress={picker.resetProposal}
+        />
+      )}
     </ListCard>
   );
 }

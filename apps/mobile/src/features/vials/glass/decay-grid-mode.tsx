@@ -29,7 +29,7 @@ import type { GlassPicker } from './use-glass-picker';
 /** The 35 custom sizes are paged so that the day headers stay in view. */
 const MAX_ROW_COUNT = 9;
 
-function GridLegend({ target }: { target: OrderTarget }): ReactNode {
+function GridLegend({ target, hasOtherVials }: { target: OrderTarget; hasOtherVials: boolean }): ReactNode {
   const detailUnit = target.territory
     ? `${COMPARTMENT_PREFIXES[target.territory.doseTarget]}Gy`
     : '% from total';
@@ -44,7 +44,7 @@ function GridLegend({ target }: { target: OrderTarget }): ReactNode {
         Nearest
       </Text>
       <Text variant="small" color="foreground-muted">
-        GBq, then {detailUnit}
+        {hasOtherVials ? `GBq of this vial, then ${detailUnit} of all vials` : `GBq, then ${detailUnit}`}
       </Text>
     </View>
   );
@@ -106,7 +106,14 @@ function GridContent({ picker, calibrationAt }: { picker: GlassPicker; calibrati
           onPressCell={chooseCell}
         />
       </Anchor>
-      <GridLegend target={target} />
+      <GridLegend target={target} hasOtherVials={otherVials.length > 0} />
+      {editedVial && selectedSizeGBq === undefined && (
+        <Text
+          variant="caption"
+          color="warning"
+          className="px-gap pb-3"
+        >{`The chosen vial is still that of ${formatDate(editedVial.calibrationAt, 'dayMonth')}. Tap a cell to use this date.`}</Text>
+      )}
       {!grid.columns.some((column) => column.isPlannedDay) && (
         <Text variant="caption" color="warning" className="px-gap pb-3">
           The planned day, {formatDate(treatmentAt)}, is outside these 13 days.

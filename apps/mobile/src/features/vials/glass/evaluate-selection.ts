@@ -10,6 +10,7 @@ import {
   listSundayCalibrations,
   proposeGlassOrder,
   resolveSchedule,
+  type CalibrationOptionsInput,
   type CalibrationSchedule,
   type DecayedGlassVial,
   type GlassDelivery,
@@ -19,7 +20,13 @@ import {
   type Plan,
   type Warning,
 } from '@yttria/dosimetry';
-import { listTargetChoices, setChoice, type GlassSelection, type VialChoice } from './glass-selection';
+import {
+  listTargetChoices,
+  mergeProposal,
+  setChoice,
+  type GlassSelection,
+  type VialChoice,
+} from './glass-selection';
 
 export interface SelectionContext {
   plan: Plan;
@@ -60,53 +67,60 @@ function resolveChoices(
   });
 }
 
-export function evaluateSelection(
-  selection: GlassSelection,
-  { plan, schedule, vialSizesGBq }: SelectionContext,
-): SelectionResult {
+function proposeBestFit(
+  { mode, treatmentAt, isProposalAdopted }: GlassSelection,
+  context: SelectionContext,
+  choices: VialChoice[],
+): VialChoice[] {
+  const proposal = proposeGlassOrder({ ...context, treatmentAt }).vials.map((vial) => ({
+    ...vial,
+    calibrationDate: getLocalDate(vial.calibrationAt),
+    mode,
+  }));
+  return isProposalAdopted ? mergeProposal(proposal, choices) : proposal;
+}
+
+/** Mode B adds the closest vial for a target that has none, from the held calibration if there is one. */
+function preselectVial(
+  { mode, territoryId, calibrationDate }: GlassSelection,
+  input: CalibrationOptionsInput,
+  choices: VialChoice[],
+): VialChoice[] | null {
+  if (mode !== 'target' || listTargetChoices(choices, territoryId).length > 0) {
+    return null;
+  }
+  const option = findClosestOption(
+    listCalibrationOptions(input).filter(
+      ({ calibrationAt }) => calibrationDate === null || getLocalDate(calibrationAt) === calibrationDate,
+    ),
+  );
+  if (!option?.vial) {
+    return null;
+  }
+  const { nominalGBq } = option.vial;
+  return setChoice(
+    choices,
+    { territoryId, nominalGBq, calibrationDate: getLocalDate(option.calibrationAt), mode },
+    0,
+  );
+}
+
+export function evaluateSelection(selection: GlassSelection, context: SelectionContext): SelectionResult {
+  const { plan, schedule, vialSizesGBq } = context;
   const { mode, treatmentAt, territoryId, vialIndex } = selection;
   const territory = plan.territories.find(({ id }) => id === territoryId);
   const target = territory ? getTerritoryTarget(territory) : getWholeCaseTarget(plan);
   const sundayCalibrations = listSundayCalibrations(treatmentAt, schedule);
   const chosenVials = resolveChoices(selection.choices, schedule, treatmentAt);
 
-  /** Best fit proposes the whole order; mode B preselects a vial for a target that has none. */
-  function listProposedChoices(): VialChoice[] | null {
-    if (mode === 'bestFit') {
-      const proposal = proposeGlassOrder({ plan, treatmentAt, schedule, vialSizesGBq });
-      return proposal.vials.map((vial) => ({
-        ...vial,
-        calibrationDate: getLocalDate(vial.calibrationAt),
-        mode,
-      }));
-    }
-    if (mode === 'grid' || listTargetChoices(chosenVials, territoryId).length > 0) {
-      return null;
-    }
-    const option = findClosestOption(
-      listCalibrationOptions({
-        target,
-        calibrationDateTimes: sundayCalibrations,
-        treatmentAt,
-        vialSizesGBq,
-        otherVials: [],
-      }),
-    );
-    return option?.vial
-      ? setChoice(
+  const proposedChoices =
+    mode === 'bestFit'
+      ? proposeBestFit(selection, context, chosenVials)
+      : preselectVial(
+          selection,
+          { target, calibrationDateTimes: sundayCalibrations, treatmentAt, vialSizesGBq, otherVials: [] },
           chosenVials,
-          {
-            territoryId,
-            nominalGBq: option.vial.nominalGBq,
-            calibrationDate: getLocalDate(option.calibrationAt),
-            mode,
-          },
-          0,
-        )
-      : null;
-  }
-
-  const proposedChoices = listProposedChoices();
+        );
   const vials = proposedChoices ? resolveChoices(proposedChoices, schedule, treatmentAt) : chosenVials;
   const order = evaluateGlassOrder(plan, vials, treatmentAt);
   const delivery = order.deliveries.find((candidate) => candidate.territoryId === territoryId);

@@ -1,5 +1,6 @@
-import { formatActivity, formatCalibrationWeek, formatDose, type GlassDelivery } from '@yttria/dosimetry';
-import type { ReactNode } from 'react';
+import { formatActivity, formatDose, type GlassDelivery } from '@yttria/dosimetry';
+import uniq from 'lodash/uniq';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Anchor } from '../../../ui/anchor';
 import { Button } from '../../../ui/button';
@@ -8,8 +9,16 @@ import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { DeviationBadge } from '../../shared/deviation-badge';
-import { formatBothUnits, formatCount, formatDoses, joinParts } from '../../shared/format-labels';
+import {
+  formatBothUnits,
+  formatCount,
+  formatDoses,
+  formatVialCalibration,
+  joinParts,
+} from '../../shared/format-labels';
 import type { GlassPicker } from './use-glass-picker';
+
+const DOUBLE_TAP_MS = 400;
 
 interface Summary {
   title: string;
@@ -20,13 +29,13 @@ interface Summary {
 function summarizeDelivery(delivery: GlassDelivery): Summary {
   const { vials, activityGBq, doses } = delivery;
   const sizes = vials.map((vial) => vial.nominalGBq).join(' + ');
-  const weeks = new Set(vials.map((vial) => formatCalibrationWeek(vial.elapsedHours)));
+  const calibrations = uniq(vials.map(formatVialCalibration));
   return {
     title: `${sizes} GBq ${vials.length === 1 ? 'vial gives' : 'vials give'} ${formatActivity(activityGBq)}`,
     subtitle: joinParts([
       formatActivity(activityGBq, 'mCi'),
       formatDoses(doses.slice(0, 1)),
-      [...weeks].join(' and '),
+      calibrations.join(' and '),
     ]),
     delivery,
   };
@@ -56,19 +65,51 @@ function summarizePicker({ mode, order, delivery, target }: GlassPicker): Summar
       };
 }
 
-export function GlassFooter({
-  picker,
-  onConfirm,
-}: {
+interface GlassFooterProps {
   picker: GlassPicker;
   onConfirm: () => void;
-}): ReactNode {
-  const { plan, order, warnings } = picker;
-  const { title, subtitle, delivery } = summarizePicker(picker);
-  const [firstWarning] = warnings;
+}
+
+function FooterButton({
+  picker,
+  canAdvance,
+  onConfirm,
+}: GlassFooterProps & { canAdvance: boolean }): ReactNode {
+  const { plan, order } = picker;
+  const [isLocked, setIsLocked] = useState(false);
   const nextTerritory = plan.territories.find(
     ({ id }) => !order.deliveries.some(({ territoryId }) => territoryId === id),
   );
+
+  /** The lock keeps a double tap from accepting the next territory's preselected vial unseen. */
+  function advanceTo(territoryId: string): void {
+    picker.selectTarget(territoryId);
+    setIsLocked(true);
+    setTimeout(() => setIsLocked(false), DOUBLE_TAP_MS);
+  }
+
+  if (!order.isComplete && canAdvance && nextTerritory) {
+    return (
+      <Button
+        label={`Next: ${nextTerritory.name}`}
+        state={isLocked ? 'disabled' : 'enabled'}
+        onPress={() => advanceTo(nextTerritory.id)}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Confirm order"
+      state={order.isComplete && !isLocked ? 'enabled' : 'disabled'}
+      onPress={onConfirm}
+    />
+  );
+}
+
+export function GlassFooter({ picker, onConfirm }: GlassFooterProps): ReactNode {
+  const { warnings } = picker;
+  const { title, subtitle, delivery } = summarizePicker(picker);
+  const [firstWarning] = warnings;
   useAnnouncement(joinParts([title, subtitle, firstWarning?.title]));
 
   return (
@@ -94,11 +135,7 @@ export function GlassFooter({
           )}
         </View>
       </Anchor>
-      {!order.isComplete && delivery && nextTerritory ? (
-        <Button label={`Next: ${nextTerritory.name}`} onPress={() => picker.selectTarget(nextTerritory.id)} />
-      ) : (
-        <Button label="Confirm order" state={order.isComplete ? 'enabled' : 'disabled'} onPress={onConfirm} />
-      )}
+      <FooterButton picker={picker} canAdvance={delivery !== undefined} onConfirm={onConfirm} />
     </Footer>
   );
 }

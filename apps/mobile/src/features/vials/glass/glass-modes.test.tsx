@@ -4,6 +4,7 @@ import { createCase, createTerritory } from '../../../../test/case-builders';
 import {
   advanceTime,
   chooseOption,
+  fillFields,
   getControl,
   pressButton,
   renderApp,
@@ -45,6 +46,16 @@ describe('best fit', () => {
     expect(screen.getByText('No common window')).toBeVisible();
   });
 
+  it('keeps a hand edit when the user returns to the proposal', async () => {
+    await openMode('Best fit');
+    await pressButton('Right lobe · 5 GBq');
+    await chooseOption(/ 7 GBq vial on Wed 20 Jan/);
+
+    await chooseOption('Best fit');
+
+    expect(screen.getByText('Right lobe · 7 GBq')).toBeVisible();
+  });
+
   it('says when no combination reaches the activity', async () => {
     await openMode('Best fit', createWholeLiverCase(400));
 
@@ -70,6 +81,26 @@ describe('best fit', () => {
     await chooseOption('Best fit');
 
     expect(screen.getByText('Segment 4 · 14.5 GBq')).toBeVisible();
+  });
+});
+
+describe('by date', () => {
+  it('keeps the preselected vial’s calibration when hours are typed', async () => {
+    await openMode('By date');
+    await chooseOption(/^Segment 4/);
+
+    await fillFields({ 'Hours after calibration': '72' });
+
+    expect(screen.getByText('3 GBq · Sun 10 Jan, week 1')).toBeVisible();
+  });
+
+  it('does not confirm on a double tap of Next', async () => {
+    await openMode('By date');
+
+    await pressButton('Next: Segment 4');
+    await pressButton('Confirm order');
+
+    expect(screen).toHavePathname('/vials/glass');
   });
 });
 

@@ -40,7 +40,7 @@ describe('delivered dose', () => {
 
     expect(screen.getByText('Territory 1 needs 1.04 GBq · 28.1 mCi')).toBeVisible();
     expect(screen.getByText('3 GBq vial gives 1.77 GBq')).toBeVisible();
-    expect(screen.getByText('47.7 mCi · 678.7 Gy · week 1')).toBeVisible();
+    expect(screen.getByText('47.7 mCi · 678.7 Gy · Sun 17 Jan, week 1')).toBeVisible();
     expect(getControl('alert', /by 20\s% or more/)).toBeVisible();
   });
 

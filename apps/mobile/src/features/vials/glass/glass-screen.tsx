@@ -7,24 +7,24 @@ import {
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useServices } from '../../../services/services-context';
 import { createGlassOrder } from '../../../store/cases/create-order';
-import { attachOrder } from '../../../store/draft/draft-slice';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { selectPrefs } from '../../../store/prefs/prefs-slice';
 import { Anchor } from '../../../ui/anchor';
 import { Banner } from '../../../ui/banner';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { formatCount } from '../../shared/format-labels';
-import { goBack } from '../../shared/navigation';
 import { getLimitGroup, listOrderGroups, type StepGroup } from '../../shared/step-groups';
 import { TreatmentWindowCard } from '../../shared/treatment-window-card';
 import { WarningList } from '../../shared/warning-list';
 import { StepGroupList, WorkingCard } from '../../shared/working-card';
 import { CalibrationCard } from '../calibration/calibration-card';
 import { ScheduleQuestion } from '../calibration/schedule-question';
+import { useElapsedHours } from '../calibration/use-elapsed-hours';
 import { useOrderSchedule } from '../calibration/use-order-schedule';
 import { PickerGate, type PickerProps } from '../picker-gate';
 import { PickerHeader } from '../picker-header';
+import { useConfirmOrder } from '../use-confirm-order';
 import { assignVialIds } from './assign-vial-ids';
 import { BestFitMode } from './best-fit-mode';
 import { ByDateMode } from './by-date-mode';
@@ -72,7 +72,6 @@ function ChosenOrderDetails({ picker }: { picker: GlassPicker }): ReactNode {
 function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps): ReactNode {
   const { timeZone } = draft;
   const { createId } = useServices();
-  const dispatch = useAppDispatch();
   const hasCustomSizes = useAppSelector((state) => selectPrefs(state).useCustomVialSizes);
   const vialSizesGBq = hasCustomSizes ? CUSTOM_GLASS_VIAL_SIZES_GBQ : PRODUCT_CONSTANTS.glass.vialSizesGBq;
   const initialVials = initialOrder?.product === 'glass' ? initialOrder.vials : [];
@@ -87,13 +86,20 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
   const deferredPicker = useDeferredValue(picker);
   const { mode, treatmentAt, excludedCount } = picker;
   const ModeComponent = MODE_COMPONENTS[mode];
+  const hoursField = useElapsedHours(
+    picker.calibrationAt,
+    treatmentAt,
+    timeZone,
+    picker.setTreatmentAtFromHours,
+  );
+  const confirmOrder = useConfirmOrder(plan, orderSchedule, hoursField);
 
-  async function confirmOrder(): Promise<void> {
-    if (await orderSchedule.requireAnswer()) {
-      const vials = assignVialIds(picker.vials, isRecheck ? [] : initialVials, createId);
-      dispatch(attachOrder({ vialOrder: createGlassOrder(vials, treatmentAt), treatmentAt }));
-      goBack();
-    }
+  function confirmVials(): void {
+    const attachedVials = isRecheck || treatmentAt !== draft.treatmentAt ? [] : initialVials;
+    void confirmOrder(
+      createGlassOrder(assignVialIds(picker.vials, attachedVials, createId), treatmentAt),
+      treatmentAt,
+    );
   }
 
   return (
@@ -106,7 +112,7 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
           onChangeTreatmentAt={picker.setTreatmentAt}
         />
       }
-      footer={<GlassFooter picker={picker} onConfirm={confirmOrder} />}
+      footer={<GlassFooter picker={picker} onConfirm={confirmVials} />}
     >
       <Anchor name="glassMode">
         <SegmentedControl
@@ -131,9 +137,8 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
       <CalibrationCard
         orderSchedule={orderSchedule}
         calibrationAt={picker.calibrationAt}
-        treatmentAt={treatmentAt}
         timeZone={timeZone}
-        onChangeTreatmentAt={picker.setTreatmentAtFromHours}
+        hoursField={hoursField}
       />
       <WorkingCard>
         <StepGroupList groups={listPickerGroups(deferredPicker)} />

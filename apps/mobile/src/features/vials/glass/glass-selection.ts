@@ -22,6 +22,8 @@ export interface GlassSelection {
   vialIndex: number;
   /** The calibration date that the user moved to. Null follows the edited vial, or else the latest Sunday. */
   calibrationDate: string | null;
+  /** True once the user has taken over a best-fit proposal, whose hand edits then outlast it. */
+  isProposalAdopted: boolean;
 }
 
 export function createSelection(
@@ -48,6 +50,7 @@ export function createSelection(
     territoryId: isWholeCase ? null : firstTerritoryId,
     vialIndex: 0,
     calibrationDate: null,
+    isProposalAdopted: false,
   };
 }
 
@@ -72,11 +75,21 @@ export function setChoice(
   ];
 }
 
+/** The target's remaining vials count as chosen by hand in `mode`. */
 export function removeChoice(
   choices: readonly VialChoice[],
-  territoryId: string | null,
+  { territoryId, mode }: GlassSelection,
   vialIndex: number,
 ): VialChoice[] {
   const removedChoice = listTargetChoices(choices, territoryId)[vialIndex];
-  return choices.filter((choice) => choice !== removedChoice);
+  return choices
+    .filter((choice) => choice !== removedChoice)
+    .map((choice) => (choice.territoryId === territoryId ? { ...choice, mode } : choice));
+}
+
+/** The proposal, except for the territories in which the user has changed a vial by hand. */
+export function mergeProposal(proposal: readonly VialChoice[], choices: readonly VialChoice[]): VialChoice[] {
+  const isEdited = ({ territoryId }: VialChoice): boolean =>
+    territoryId !== null && listTargetChoices(choices, territoryId).some(({ mode }) => mode !== 'bestFit');
+  return [...proposal.filter((choice) => !isEdited(choice)), ...choices.filter(isEdited)];
 }

@@ -6,7 +6,7 @@ import { createRequiredContext } from '../../../ui/create-required-context';
 import { NO_VALUE } from '../../../ui/result-card';
 import { Text } from '../../../ui/text';
 import { GRID_SIZES } from '../../../ui/tokens';
-import { useFontScale } from '../../../ui/use-font-scale';
+import { useFontScale, useLineScale } from '../../../ui/use-font-scale';
 import { GridCell } from './grid-cell';
 import { getPlannedDayOffset, layOutColumn, sumColumnWidths, type ColumnLayout } from './grid-columns';
 
@@ -116,7 +116,7 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
     () => grid.columns.map((column) => layOutColumn(column, fontScale)),
     [grid, fontScale],
   );
-  const rowHeight = Math.round(GRID_SIZES.row * fontScale) + GRID_SIZES.gap;
+  const rowHeight = Math.round(GRID_SIZES.row * useLineScale()) + GRID_SIZES.gap;
   const rowStyle = {
     height: rowHeight,
     paddingTop: GRID_SIZES.gap,

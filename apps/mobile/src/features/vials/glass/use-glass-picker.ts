@@ -22,6 +22,7 @@ export interface GlassPicker
   selectTarget: (territoryId: string | null) => void;
   /** Takes over the proposed vials and opens one territory in the grid. */
   editProposal: (territoryId: string | null) => void;
+  resetProposal: () => void;
   editVial: (vialIndex: number) => void;
   chooseVial: (nominalGBq: number, calibrationAt: string, treatmentAt: string) => void;
   /** Chooses a vial that falls short and moves on to the target's next vial. */
@@ -72,7 +73,11 @@ export function useGlassPicker(
     treatmentAt: selection.treatmentAt,
     vialIndex,
     selectTarget,
-    setMode: (nextMode) => updateSelection({ mode: nextMode }),
+    setMode: (nextMode) =>
+      updateSelection({
+        mode: nextMode,
+        calibrationDate: nextMode === 'grid' ? selection.calibrationDate : null,
+      }),
     setTreatmentAt: (treatmentAt) => updateSelection({ treatmentAt, calibrationDate: null }),
     setTreatmentAtFromHours: (treatmentAt) =>
       updateSelection({ treatmentAt, calibrationDate: result.calibrationDate }),
@@ -80,11 +85,13 @@ export function useGlassPicker(
     editProposal: (id) =>
       updateSelection({
         mode: 'grid',
+        isProposalAdopted: true,
         choices: result.vials,
         territoryId: id,
         vialIndex: 0,
         calibrationDate: null,
       }),
+    resetProposal: () => updateSelection({ isProposalAdopted: false, choices: [] }),
     editVial: (index) => updateSelection({ choices: result.vials, vialIndex: index, calibrationDate: null }),
     chooseVial: (nominalGBq, calibrationAt, treatmentAt) =>
       updateSelection({
@@ -99,6 +106,6 @@ export function useGlassPicker(
         vialIndex: result.otherVials.length + 1,
       }),
     removeVial: (index) =>
-      updateSelection({ choices: removeChoice(result.vials, territoryId, index), vialIndex: 0 }),
+      updateSelection({ choices: removeChoice(result.vials, selection, index), vialIndex: 0 }),
   };
 }

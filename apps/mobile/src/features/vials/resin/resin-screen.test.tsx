@@ -77,3 +77,25 @@ it('shows no figure for an ordering day in the wrong year', async () => {
   expect(screen.getByText('Must be within 30 days of the treatment.')).toBeVisible();
   expect(getControl('button', 'Confirm order')).toBeDisabled();
 });
+
+it('offers the ordering day of an order that an edit cleared', async () => {
+  await openPicker({
+    ...SAMPLE_CASES.resin,
+    vialOrder: null,
+    previousVialOrder: SAMPLE_CASES.resin.vialOrder,
+  });
+
+  await pressButton('Use Fri 22 Jan');
+
+  expect(getControl('radio', '2-day')).toBeChecked();
+});
+
+it('does not confirm while the typed hours are invalid', async () => {
+  await openPicker();
+  await fillFields({ 'Hours after calibration': '-30,5' });
+
+  await pressButton('Confirm order');
+
+  expect(screen.getByText('Correct the hours after calibration first.')).toBeVisible();
+  expect(screen).toHavePathname('/vials/resin');
+});

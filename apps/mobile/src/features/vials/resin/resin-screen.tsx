@@ -11,46 +11,29 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../services/services-context';
 import { createResinOrder } from '../../../store/cases/create-order';
-import { attachOrder } from '../../../store/draft/draft-slice';
-import { useAppDispatch } from '../../../store/hooks';
 import { Anchor } from '../../../ui/anchor';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Footer } from '../../../ui/footer';
 import { Screen } from '../../../ui/screen';
-import { formatCount, formatElapsedHours, IMPLAUSIBLE_INTERVAL_MESSAGE } from '../../shared/format-labels';
-import { goBack } from '../../shared/navigation';
+import { formatElapsedHours, IMPLAUSIBLE_INTERVAL_MESSAGE } from '../../shared/format-labels';
 import { getLimitGroup, listOrderGroups } from '../../shared/step-groups';
 import { formatGapMessage, useCaseClock } from '../../shared/use-case-clock';
 import { WarningList } from '../../shared/warning-list';
 import { StepGroupList, WorkingCard } from '../../shared/working-card';
 import { CalibrationCard } from '../calibration/calibration-card';
 import { ScheduleQuestion } from '../calibration/schedule-question';
+import { useElapsedHours } from '../calibration/use-elapsed-hours';
 import { useOrderSchedule } from '../calibration/use-order-schedule';
 import { PickerGate, type PickerProps } from '../picker-gate';
 import { PickerHeader } from '../picker-header';
+import { useConfirmOrder } from '../use-confirm-order';
 import { OrderingDayCard } from './ordering-day-card';
+import { PreviousOrderBanner } from './previous-order-banner';
 import { ResinDetails, ResinResultCard } from './resin-figures';
-
-function RecheckBanner({
-  previousCount,
-  neededCount,
-}: {
-  previousCount: number;
-  neededCount: number;
-}): ReactNode {
-  return (
-    <Banner
-      tone={neededCount > previousCount ? 'warning' : 'info'}
-      message={`The previous order had ${formatCount(previousCount, 'vial')}. The current values need ${neededCount}.`}
-    />
-  );
-}
 
 function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): ReactNode {
   const { timeZone } = draft;
   const { createId } = useServices();
-  const dispatch = useAppDispatch();
   const { use24h, formatClocks } = useCaseClock(timeZone);
   const startingOrder = initialOrder?.product === 'resin' ? initialOrder : undefined;
   const orderSchedule = useOrderSchedule('resin', startingOrder);
@@ -68,6 +51,8 @@ function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): Rea
         )
       : null;
   const warnings = getCaseWarnings(plan, order);
+  const hoursField = useElapsedHours(calibrationAt, treatmentAt, timeZone, setTreatmentAt);
+  const confirmOrder = useConfirmOrder(plan, orderSchedule, hoursField);
 
   function describeInvalidOrderDay(): string {
     return calibrationAt === null
@@ -83,14 +68,13 @@ function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): Rea
     setTreatmentAt(nextTreatmentAt);
   }
 
-  async function confirmOrder(): Promise<void> {
-    if (order && (await orderSchedule.requireAnswer())) {
+  function confirmDraws(): void {
+    if (order) {
       // An unchanged order keeps its id, and with it any treatment-day check.
       const isUnchanged =
         !isRecheck && startingOrder?.calibrationAt === calibrationAt && startingOrder.adminAt === treatmentAt;
       const vialOrder = createResinOrder(isUnchanged ? startingOrder.id : createId(), order, treatmentAt);
-      dispatch(attachOrder({ vialOrder, treatmentAt }));
-      goBack();
+      void confirmOrder(vialOrder, treatmentAt);
     }
   }
 
@@ -106,13 +90,17 @@ function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): Rea
       }
       footer={
         <Footer>
-          <Button label="Confirm order" state={order ? 'enabled' : 'disabled'} onPress={confirmOrder} />
+          <Button label="Confirm order" state={order ? 'enabled' : 'disabled'} onPress={confirmDraws} />
         </Footer>
       }
     >
       <ResinResultCard order={order} isDanger={hasDangerWarning(warnings)} />
-      {isRecheck && startingOrder && order && (
-        <RecheckBanner previousCount={startingOrder.vialsNeeded} neededCount={order.vialsNeeded} />
+      {order && draft.previousVialOrder?.product === 'resin' && (
+        <PreviousOrderBanner
+          previousOrder={draft.previousVialOrder}
+          order={order}
+          onUseOrderDay={setOrderDay}
+        />
       )}
       <Anchor name="orderingDay">
         <OrderingDayCard
@@ -130,9 +118,8 @@ function ResinPicker({ plan, draft, initialOrder, isRecheck }: PickerProps): Rea
       <CalibrationCard
         orderSchedule={orderSchedule}
         calibrationAt={calibrationAt}
-        treatmentAt={treatmentAt}
         timeZone={timeZone}
-        onChangeTreatmentAt={setTreatmentAt}
+        hoursField={hoursField}
       />
       <WorkingCard>
         <StepGroupList groups={order ? [...listOrderGroups(order), getLimitGroup(warnings)] : []} />
