@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { evaluateCase } from '..';
+import { evaluateCase, formatStep } from '..';
 import {
   CHICAGO_TREATMENT,
   createPlanInput,
@@ -61,7 +61,10 @@ describe('delivered activity', () => {
   });
 
   it('warns when the entered time given is before the reading', () => {
-    const { warnings } = evaluateGlassCase({ lobeVial: { ...createAssay(2.32), adminAt: MORNING } });
+    const { warnings } = evaluateGlassCase({
+      lobeVial: { ...createAssay(2.32), adminAt: MORNING },
+      segmentVial: createAssay(1.13),
+    });
 
     expect(warnings).toMatchObject([{ code: 'lateReading', detail: expect.stringContaining('2.0 h later') }]);
   });
@@ -77,6 +80,23 @@ describe('delivered activity', () => {
       lungDoseGy: expect.closeTo(10.8, 10),
       isComplete: true,
     });
+  });
+
+  it('shows the working from a reading and its residual to the dose', () => {
+    const residualReading = { activity: 0.01, unit: 'GBq', measuredAt: CHICAGO_TREATMENT };
+
+    const { check } = evaluateGlassCase({ segmentVial: { ...createAssay(30, 'mCi'), residualReading } });
+
+    expect([...check.items[0].steps, ...check.deliveries[0].steps].map(formatStep)).toEqual([
+      'Reading = 30 mCi × 0.037 = 1.11 GBq',
+      'Expected = 15 GBq × exp(−ln 2 × 239 h / 64.1 h) = 1.13 GBq',
+      'Deviation = (1.11 / 1.1316 − 1) × 100 = −1.9 %',
+      'Measured = 1.11 GBq × exp(−ln 2 × 0 h / 64.1 h) = 1.11 GBq',
+      'Residual = 0.01 GBq × exp(−ln 2 × 0 h / 64.1 h) = 0.01 GBq',
+      'Delivered = 1.11 − 0.01 = 1.10 GBq',
+      'D = 400 Gy × 1.1 / 1.0957 = 401.6 Gy',
+      'Deviation = (1.1 / 1.0957 − 1) × 100 = +0.4 %',
+    ]);
   });
 
   it('applies the lung limits to the measurements', () => {
@@ -97,6 +117,12 @@ describe('a territory with two vials', () => {
       deliveries: [],
       isComplete: false,
     });
+  });
+
+  it('does not name the territory’s own other vial as a cause', () => {
+    const { check } = evaluateGlassCase({ secondLobeVial: createAssay(2.32) }, { vials });
+
+    expect(check.items[0].likelyCauses).toEqual([]);
   });
 
   it('compares the sum with the required activity', () => {
@@ -124,7 +150,7 @@ describe('likely causes', () => {
     [
       'another territory’s vial',
       { segmentVial: createAssay(2.3) },
-      [{ kind: 'otherTerritory', item: { id: 'lobeVial' } }],
+      [{ kind: 'otherTerritory', item: { name: 'Right lobe' } }],
     ],
     ['the wrong unit', { segmentVial: createAssay(30.6, 'MBq') }, [{ kind: 'unit', unit: 'mCi' }]],
     ['nothing for an unexplained reading', { segmentVial: createAssay(4) }, []],
@@ -133,7 +159,10 @@ describe('likely causes', () => {
     expect(evaluateGlassCase(assays).check.items[0].likelyCauses).toMatchObject(expectedCauses);
   });
 
-  it('names a 3-day resin vial that was drawn as same-day', () => {
+  it.each([
+    [2.6, '2027-01-23'],
+    [0.93, '2027-01-19'],
+  ])('for %d GBq in a same-day resin draw of 1.2 GBq names the ordering day %s', (activity, expectedDate) => {
     const { check } = evaluateCase({
       ...createPlanInput({
         product: 'resin',
@@ -146,11 +175,11 @@ describe('likely causes', () => {
         calibrationAt: '2027-01-20T18:00:00-05:00',
         calibrationTimeZone: 'America/New_York',
       },
-      assays: { t1: createAssay(2.6) },
+      assays: { t1: createAssay(activity) },
     });
 
     expect(check.items[0].likelyCauses).toEqual([
-      { kind: 'orderingDay', calibrationAt: '2027-01-23T18:00:00-05:00' },
+      { kind: 'orderingDay', calibrationAt: `${expectedDate}T18:00:00-05:00` },
     ]);
   });
 });

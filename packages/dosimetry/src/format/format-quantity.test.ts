@@ -3,6 +3,7 @@ import {
   convertActivity,
   formatActivity,
   formatDeviation,
+  formatDose,
   formatFixed,
   formatInput,
   formatMicrolitres,
@@ -69,6 +70,10 @@ describe('quantities', () => {
 
   it('prints a draw volume in whole microlitres', () => {
     expect(formatMicrolitres(0.1594)).toBe('159 µL');
+  });
+
+  it('prints a dose to one decimal', () => {
+    expect(formatDose(13.7333)).toBe('13.7 Gy');
   });
 
   it('prints spheres in millions', () => {

@@ -67,19 +67,25 @@ it('stars nothing when no cell reaches 95 %', () => {
   expect(buildNoonGrid(22).nearestCell).toBeNull();
 });
 
-it('breaks a tie on one day by the smaller vial', () => {
-  expect(buildNoonGrid(19.75, { vialSizesGBq: [20, 19.5] }).nearestCell.nominalGBq).toBe(19.5);
+it.each([
+  [20, 19.5],
+  [19.5, 20],
+])('breaks a tie between %d and %d GBq by the smaller vial', (...vialSizesGBq) => {
+  expect(buildNoonGrid(19.75, { vialSizesGBq }).nearestCell.nominalGBq).toBe(19.5);
 });
 
-it('breaks a tie between days by the day nearer the plan', () => {
+it.each([
+  [19, 20],
+  [18, 17],
+])('breaks a tie between days, for a plan on day %d, by the nearer day %d', (plannedDay, expectedDay) => {
   const sizeGivingThreeAfter72Hours = 3 / 0.45906013879366475;
 
   const grid = buildNoonGrid(3, {
-    treatmentAt: '2027-01-19T12:00:00-05:00',
+    treatmentAt: `2027-01-${plannedDay}T12:00:00-05:00`,
     vialSizesGBq: [3, sizeGivingThreeAfter72Hours],
   });
 
-  expect(grid.nearestCell.treatmentAt).toBe('2027-01-20T12:00:00-05:00');
+  expect(grid.nearestCell.treatmentAt).toBe(`2027-01-${expectedDay}T12:00:00-05:00`);
 });
 
 it('adds the other vials of the territory to the dose of a cell', () => {

@@ -109,3 +109,11 @@ it('agrees with an exhaustive search', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+it('rejects a vial size of 0', () => {
+  expect(() => findSizesAtCalibration(1, [0])).toThrow('vialSizesGBq (0)');
+});
+
+it('returns no vials when there are no sizes', () => {
+  expect(findSizesAtCalibration(1, [])).toEqual([]);
+});

@@ -46,3 +46,12 @@ it.each([
 ])('names %d h as %s', (elapsedHours, expectedText) => {
   expect(formatCalibrationWeek(elapsedHours)).toBe(expectedText);
 });
+
+it('leaves out a Sunday on which the calibration time does not exist', () => {
+  const calibrations = listSundayCalibrations('2027-03-16T10:00:00-04:00', {
+    ...NEW_YORK_NOON,
+    time: '02:30',
+  });
+
+  expect(calibrations).toEqual(['2027-03-07T02:30:00-05:00']);
+});

@@ -48,7 +48,10 @@ describe('findSmallestSufficientVial', () => {
   });
 
   it('returns no vial when the largest falls short', () => {
-    expect(findSmallestSufficientVial({ ...input, requiredActivityGBq: 9.2 }).vial).toBeNull();
+    expect(findSmallestSufficientVial({ ...input, requiredActivityGBq: 9.2 })).toMatchObject({
+      vial: null,
+      insufficientVial: { nominalGBq: 20 },
+    });
   });
 
   it.each([

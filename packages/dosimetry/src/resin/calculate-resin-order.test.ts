@@ -44,7 +44,10 @@ it('draws less for each territory from a pre-calibrated vial', () => {
   );
 
   expect(order).toMatchObject({
-    deliveries: [{ volumeMl: expect.closeTo(0.712, 3) }, { volumeMl: expect.closeTo(0.277, 3) }],
+    deliveries: [
+      { volumeMl: expect.closeTo(0.712, 3), steps: [{ result: '0.7 mL' }] },
+      { volumeMl: expect.closeTo(0.277, 3) },
+    ],
     vialsNeeded: 1,
     sphereCount: expect.closeTo(8_700_000, -5),
   });
@@ -58,4 +61,14 @@ it('rejects an administration time without an offset', () => {
 
 it('rejects an infinite requirement', () => {
   expect(() => calculateAtCalibration(Infinity)).toThrow('requiredActivityGBq (Infinity)');
+});
+
+it('brackets the negative interval of a pre-calibrated vial', () => {
+  const { steps } = calculateResinOrder({
+    requiredActivityGBq: 1,
+    calibrationAt: CALIBRATION_AT,
+    adminAt: '2027-01-19T10:00:00-08:00',
+  });
+
+  expect(formatStep(steps[0])).toBe('Decay = exp(−ln 2 × (−77 h) / 64.1 h) = 2.2994');
 });

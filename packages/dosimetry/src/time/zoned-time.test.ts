@@ -55,12 +55,16 @@ describe('resolveLocalDateTime', () => {
     expect(resolveLocalDateTime('2027-03-28T03:00', 'Europe/Berlin')).toBe('2027-03-28T03:00:00+02:00');
   });
 
-  it.each(['2027-02-30T10:00', '2027-01-20T24:00', '2027-13-01T10:00', '2027-01-20', 'tomorrow'])(
-    'rejects the datetime %s',
-    (localDateTime) => {
-      expect(() => resolveLocalDateTime(localDateTime, 'UTC')).toThrow(`localDateTime (${localDateTime})`);
-    },
-  );
+  it.each([
+    '2027-02-30T10:00',
+    '2027-01-20T24:00',
+    '2027-13-01T10:00',
+    '2027-01-20',
+    '2027-01-20T10:00Z',
+    'tomorrow',
+  ])('rejects the datetime %s', (localDateTime) => {
+    expect(() => resolveLocalDateTime(localDateTime, 'UTC')).toThrow(`localDateTime (${localDateTime})`);
+  });
 
   it.each(['Mars/Olympus', ''])('rejects the zone "%s"', (timeZone) => {
     expect(() => resolveLocalDateTime('2027-01-20T10:00', timeZone)).toThrow(`timeZone (${timeZone})`);
@@ -88,9 +92,12 @@ describe('elapsed hours', () => {
     );
   });
 
-  it.each(['2027-01-20T10:00', '2027-02-30T10:00:00+00:00'])('rejects the datetime %s', (treatmentAt) => {
-    expect(() => calculateElapsedHours('2027-01-17T12:00:00-05:00', treatmentAt)).toThrow(
-      `treatmentAt (${treatmentAt})`,
-    );
-  });
+  it.each(['2027-01-20T10:00', '2027-02-30T10:00:00+00:00', '2027-01-20T10:00:00Z[UTC]'])(
+    'rejects the datetime %s',
+    (treatmentAt) => {
+      expect(() => calculateElapsedHours('2027-01-17T12:00:00-05:00', treatmentAt)).toThrow(
+        `treatmentAt (${treatmentAt})`,
+      );
+    },
+  );
 });

@@ -131,6 +131,23 @@ describe('order warnings', () => {
     expect(result.warnings[0].detail).toBe(`Territory 1: just above 10 % ${direction}.`);
   });
 
+  it('reports a danger that is listed among warnings', () => {
+    expect(hasDangerWarning(createPlan({ lungShuntPct: 25 }).warnings)).toBe(true);
+  });
+
+  it('does not repeat the plan’s lung dose for a resin order', () => {
+    const result = evaluateWithOrder({ lungShuntPct: 25, vialOrder: RESIN_ORDER });
+
+    expect(findWarning(result, 'lungDose').detail).toMatch(/^The plan gives 41\.2 Gy\. The limit/);
+  });
+
+  it('has no warning for an ordinary plan without an order', () => {
+    expect(
+      evaluateCase({ ...createPlanInput(), treatmentAt: JANUARY_17_CALIBRATION, vialOrder: null, assays: {} })
+        .warnings,
+    ).toEqual([]);
+  });
+
   it('lists dangers before warnings', () => {
     const result = evaluateWithOrder({
       lungShuntPct: 21,
