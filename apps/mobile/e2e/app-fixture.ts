@@ -27,7 +27,7 @@ function createAppDriver(page) {
         storedValues ?? createStoredValues(storedState),
       );
       await page.goto(path);
-      await page.getByRole('button').first().waitFor();
+      await page.getByRole('heading').first().waitFor();
     },
 
     async acceptDisclaimer() {

@@ -51,6 +51,7 @@ const glassPicker = { path: '/vials/glass', draftCase: glassPlan };
 
 /** Every screen and state: what is stored, which route opens, and what the user then does. */
 export const SCREEN_STATES = {
+  launch: { initScript: 'Storage.prototype.getItem = () => new Promise(() => {})' },
   disclaimer: { storedValues: {} },
   'calculate-new': {},
   'calculate-blocked': { actions: [pressButton('Vials')] },
@@ -134,6 +135,10 @@ export const SCREEN_STATES = {
     actions: [(app) => app.page.getByRole('searchbox').fill('caudate')],
   },
   'cases-invalid-record': { path: '/cases', cases: [extremeCase, { id: 'invalid' }] },
+  'storage-unreadable': {
+    initScript: 'Storage.prototype.getItem = () => Promise.reject(new Error())',
+    actions: [acceptDisclaimer],
+  },
   'storage-newer-version': { storedValues: { [ROOT_KEY]: '{"version":2}' }, actions: [acceptDisclaimer] },
   'storage-corrupt': { path: '/cases', storedValues: { [ROOT_KEY]: '{' }, actions: [acceptDisclaimer] },
   summary: { path: '/case/sample-glass', cases },
@@ -189,7 +194,10 @@ export const SCREEN_STATES = {
   'case-not-found': { path: '/case/missing' },
 };
 
-export async function openScreenState(app, { actions = [], ...options }) {
+export async function openScreenState(app, { initScript, actions = [], ...options }) {
+  if (initScript) {
+    await app.page.addInitScript(initScript);
+  }
   await app.open(options);
   for (const performAction of actions) {
     await performAction(app);

@@ -6,10 +6,22 @@
     <title>Yttria</title>
     <style>
       /* The dev server adds the stylesheet late, and NativeWind throws if this flag first appears then. */
-      :root { --css-interop-darkMode: media; color-scheme: light dark; }
-      html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; }
-      #root { display: flex; }
+      :root {
+        --css-interop-darkMode: media;
+        color-scheme: light dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { insertNoBreakSpaces } from './no-break-spaces';
 import { MAX_FONT_SCALE } from './tokens';
 
 const FONT_CLASSES = {
@@ -40,11 +41,6 @@ const COLOR_CLASSES = {
   'brand-muted': 'text-brand-muted',
 };
 
-export const NO_BREAK_SPACE = '\u00a0';
-/** A figure is never wrapped away from its unit, or from the word that says what it is. */
-const SPACE_BESIDE_FIGURE =
-  /(\d(?= (?:%|(?:GBq|MBq|mCi|Gy|mL|µL|kg|h)\b))|\b(?:week|tumour|normal|lung)(?= \d)) /g;
-
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
@@ -68,7 +64,7 @@ export const Text = memo(function Text({
       className={`${VARIANTS[variant].className} ${fontClass} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     >
-      {typeof children === 'string' ? children.replace(SPACE_BESIDE_FIGURE, `$1${NO_BREAK_SPACE}`) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 });

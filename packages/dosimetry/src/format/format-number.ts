@@ -26,5 +26,5 @@ export function formatInput(value: number, minDecimalCount = 0): string {
 
 /** Prints a sum or difference of inputs, such as 1 − 0.0112, without its binary rounding error. */
 export function formatExact(value: number): string {
-  return formatInput(Number(value.toPrecision(RELIABLE_DIGIT_COUNT)));
+  return new Big(value.toPrecision(RELIABLE_DIGIT_COUNT)).toFixed();
 }

@@ -5,7 +5,8 @@ import { DividedList } from '../../ui/divided-list';
 import { Expander } from '../../ui/expander';
 import { FormulaText } from '../../ui/formula-text';
 import { ListCard } from '../../ui/list-card';
-import { NO_BREAK_SPACE, Text } from '../../ui/text';
+import { NO_BREAK_SPACE } from '../../ui/no-break-spaces';
+import { Text } from '../../ui/text';
 import type { StepGroup } from './step-groups';
 
 export function StepLine({ step }: { step: CalculationStep }): ReactNode {

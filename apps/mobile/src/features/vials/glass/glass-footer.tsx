@@ -26,7 +26,7 @@ interface Summary {
   delivery?: GlassDelivery;
 }
 
-function summarizeDelivery(delivery: GlassDelivery): Summary {
+function summarizeDelivery(delivery: GlassDelivery, lungDose: string): Summary {
   const { vials, activityGBq, doses } = delivery;
   const sizes = vials.map((vial) => vial.nominalGBq).join(' + ');
   const calibrations = uniq(vials.map(formatVialCalibration));
@@ -34,7 +34,7 @@ function summarizeDelivery(delivery: GlassDelivery): Summary {
     title: `${sizes} GBq ${vials.length === 1 ? 'vial gives' : 'vials give'} ${formatActivity(activityGBq)}`,
     subtitle: joinParts([
       formatActivity(activityGBq, 'mCi'),
-      formatDoses(doses.slice(0, 1)),
+      doses.length > 0 ? formatDoses(doses.slice(0, 1)) : lungDose,
       calibrations.join(' and '),
     ]),
     delivery,
@@ -43,22 +43,20 @@ function summarizeDelivery(delivery: GlassDelivery): Summary {
 
 function summarizePicker({ mode, order, delivery, target }: GlassPicker): Summary {
   const [firstDelivery] = order.deliveries;
+  const lungDose = `lung ${formatDose(order.lungDoseGy)}`;
   if (order.isComplete && firstDelivery) {
     return order.deliveries.length === 1
-      ? summarizeDelivery(firstDelivery)
+      ? summarizeDelivery(firstDelivery, lungDose)
       : {
           title: `${formatCount(order.vialCount, 'vial')} for ${order.deliveries.length} territories`,
-          subtitle: joinParts([
-            formatBothUnits(order.totalActivityGBq),
-            `lung ${formatDose(order.lungDoseGy)}`,
-          ]),
+          subtitle: joinParts([formatBothUnits(order.totalActivityGBq), lungDose]),
         };
   }
   if (mode === 'bestFit') {
     return { title: 'No complete order on this day', subtitle: 'Every territory needs a vial.' };
   }
   return delivery
-    ? summarizeDelivery(delivery)
+    ? summarizeDelivery(delivery, lungDose)
     : {
         title: `Choose a vial for ${target.name}`,
         subtitle: `Required ${formatBothUnits(target.requiredActivityGBq)}`,
