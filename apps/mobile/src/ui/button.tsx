@@ -11,6 +11,13 @@ const VARIANTS = {
   destructive: { className: 'border-result-danger bg-result-danger', color: 'result-danger-foreground' },
 } as const;
 
+/** A dimmed button still responds, so unlike a disabled one it keeps AA contrast. */
+const DIMMED_VARIANTS = {
+  primary: { className: 'border-primary-subtle bg-primary-subtle', color: 'foreground-muted' },
+  secondary: { className: 'border-border bg-surface-muted', color: 'foreground-muted' },
+  destructive: { className: 'border-danger-subtle bg-danger-subtle', color: 'danger' },
+} as const;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -31,10 +38,10 @@ export function Button({
   isCompact,
   className,
 }: ButtonProps): ReactNode {
-  const { className: variantClass, color } = VARIANTS[variant];
+  const { className: variantClass, color } = (state === 'dimmed' ? DIMMED_VARIANTS : VARIANTS)[variant];
   const palette = usePalette();
   const heightClass = isCompact ? 'min-h-target' : 'min-h-button';
-  const opacityClass = state === 'dimmed' || state === 'disabled' ? 'opacity-50' : 'opacity-100';
+  const opacityClass = state === 'disabled' ? 'opacity-50' : 'opacity-100';
 
   return (
     <Touchable

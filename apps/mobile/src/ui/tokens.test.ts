@@ -6,7 +6,7 @@ const SURFACES = ['background', 'surface', 'surface-muted'];
 /** Each text colour and the backgrounds on which the app uses it. */
 const BACKGROUNDS_BY_TEXT_COLOR = {
   foreground: SURFACES,
-  'foreground-muted': SURFACES,
+  'foreground-muted': [...SURFACES, 'primary-subtle'],
   background: ['foreground'],
   primary: [...SURFACES, 'primary-subtle'],
   'primary-foreground': ['primary'],
