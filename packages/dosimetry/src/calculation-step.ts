@@ -29,13 +29,6 @@ interface Formula<Operands extends readonly number[]> {
 
 const MIN_OPERAND_DIGIT_COUNT = 5;
 
-function mapOperands<Operands extends readonly number[], Value>(
-  operands: Operands,
-  transform: (operand: number) => Value,
-): MappedOperands<Operands, Value> {
-  return operands.map(transform) as MappedOperands<Operands, Value>;
-}
-
 function getLastDigitValue(result: string): number {
   const decimalCount = /\.(\d+)/.exec(result)?.[1]?.length ?? 0;
   return 10 ** -decimalCount;
@@ -45,18 +38,20 @@ function getLastDigitValue(result: string): number {
 function substituteOperands<Operands extends readonly number[]>(
   formula: Formula<Operands>,
   value: number,
+  result: string,
 ): string {
-  const { kind, operands, calculate, formatExpression } = formula;
-  const maxError = getLastDigitValue(formatQuantity(value, kind)) / 2;
+  const { operands, calculate, formatExpression } = formula;
+  const maxError = getLastDigitValue(result) / 2;
 
-  let digitCount = MIN_OPERAND_DIGIT_COUNT;
-  const roundOperand = (operand: number): number => roundToSignificantDigits(operand, digitCount);
-  const isReproducible = (): boolean =>
-    Math.abs(calculate(...mapOperands(operands, roundOperand)) - value) < maxError;
-  while (digitCount < RELIABLE_DIGIT_COUNT && !isReproducible()) {
-    digitCount += 1;
+  for (let digitCount = MIN_OPERAND_DIGIT_COUNT; ; digitCount += 1) {
+    const rounded = operands.map((operand) => roundToSignificantDigits(operand, digitCount));
+    const error = Math.abs(calculate(...(rounded as MappedOperands<Operands, number>)) - value);
+    if (error < maxError || digitCount === RELIABLE_DIGIT_COUNT) {
+      return formatExpression(
+        ...(rounded.map((operand) => formatInput(operand)) as MappedOperands<Operands, string>),
+      );
+    }
   }
-  return formatExpression(...mapOperands(operands, (operand) => formatInput(roundOperand(operand))));
 }
 
 /** Returns the unrounded value of a formula together with its printed step. */
@@ -64,16 +59,19 @@ export function evaluateFormula<const Operands extends readonly number[]>(
   formula: Formula<Operands>,
 ): Calculation {
   const { description, symbol, kind, operands, calculate } = formula;
-  const value = calculate(...mapOperands(operands, (operand) => operand));
+  const value = calculate(...(operands as MappedOperands<Operands, number>));
+
   // Printing costs far more than calculating and most steps are never shown, so the text is made on demand.
+  let result: string | undefined;
+  const getResult = (): string => (result ??= formatQuantity(value, kind));
   const step = {
     description,
     symbol,
     get expression(): string {
-      return substituteOperands(formula, value);
+      return substituteOperands(formula, value, getResult());
     },
     get result(): string {
-      return formatQuantity(value, kind);
+      return getResult();
     },
   };
   return { value, step };

@@ -20,8 +20,8 @@ export function roundToSignificantDigits(value: number, digitCount: number): num
 /** Prints every digit of `value`, padded with zeros to `minDecimalCount`. */
 export function formatInput(value: number, minDecimalCount = 0): string {
   const decimal = new Big(value);
-  const hasMoreDecimals = !decimal.round(minDecimalCount).eq(decimal);
-  return replaceHyphenWithMinus(decimal.toFixed(hasMoreDecimals ? undefined : minDecimalCount));
+  const needsPadding = minDecimalCount > 0 && decimal.round(minDecimalCount).eq(decimal);
+  return replaceHyphenWithMinus(decimal.toFixed(needsPadding ? minDecimalCount : undefined));
 }
 
 /** Prints a sum or difference of inputs, such as 1 − 0.0112, without its binary rounding error. */

@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import unescape from 'lodash/unescape';
 
 // Android prints without running scripts, so the page cannot measure itself. These estimates use the
@@ -28,7 +27,11 @@ function extractText(html: string): string {
 }
 
 function measureTextEm(text: string): number {
-  return sumBy([...text], (character) => WIDTHS_EM.get(character) ?? DEFAULT_WIDTH_EM);
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += WIDTHS_EM.get(character) ?? DEFAULT_WIDTH_EM;
+  }
+  return widthEm;
 }
 
 function measureBoldExcessEm(html: string): number {
