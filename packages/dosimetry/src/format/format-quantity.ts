@@ -1,5 +1,5 @@
 import { convertActivity, type ActivityUnit } from '../activity-units';
-import { formatFixed, formatInput, roundToSignificantDigits } from './format-number';
+import { formatFixed, formatInput } from './format-number';
 
 /** How one kind of quantity is displayed. */
 interface QuantityFormat {
@@ -9,7 +9,7 @@ interface QuantityFormat {
 
 /** Three decimals without trailing zeros, and at least three significant digits. */
 function formatMassValue(massKg: number): string {
-  const threeDigitDecimalCount = 2 - Math.floor(Math.log10(roundToSignificantDigits(massKg, 3)));
+  const threeDigitDecimalCount = 2 - Math.floor(Math.log10(Number(massKg.toPrecision(3))));
   const roundedKg = Number(formatFixed(massKg, Math.max(3, threeDigitDecimalCount)));
   return formatInput(roundedKg, threeDigitDecimalCount);
 }
