@@ -109,3 +109,9 @@ it('has no cells on a day when the treatment time does not exist', () => {
     [182.5, 6],
   ]);
 });
+
+it('leaves out another vial whose calibration is more than 30 days from the column', () => {
+  const grid = buildGrid({ otherVials: [{ nominalGBq: 5, calibrationAt: '2027-02-21T12:00:00-05:00' }] });
+
+  expect(grid.columns[3].cells[0].doseGy).toBeCloseTo(121.6, 1);
+});
