@@ -1,9 +1,7 @@
 import {
   convertToZonedDateTime,
   evaluateCase,
-  evaluateTreatmentCheck,
   formatDate,
-  getCaseWarnings,
   getLocalDate,
   listAssayItems,
 } from '@yttria/dosimetry';
@@ -51,7 +49,7 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const isCompact = useIsResultCompact();
-  const { plan, order } = useMemo(() => evaluateCase(savedCase), [savedCase]);
+  const { order } = useMemo(() => evaluateCase(savedCase), [savedCase]);
   const { entries, assays, invalidEntry, hasUnsavedChanges } = useAssayForms(
     savedCase,
     order ? listAssayItems(order) : [],
@@ -60,7 +58,7 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
   useConfirmLeave(hasUnsavedChanges);
 
   const entry = entries.find(({ item }) => item.id === selectedId);
-  if (!order || !entry) {
+  if (!entry) {
     return (
       <UnavailableScreen
         headerTitle="Treatment-day check"
@@ -71,8 +69,8 @@ function TreatmentDayCheck({ savedCase }: { savedCase: Case }): ReactNode {
     );
   }
 
-  const check = evaluateTreatmentCheck({ plan, order, treatmentAt: savedCase.treatmentAt, assays });
-  const result = { plan, order, check, warnings: getCaseWarnings(plan, order, check) };
+  const result = evaluateCase({ ...savedCase, assays });
+  const { check } = result;
   const checkedItem = check?.items.find(({ id }) => id === selectedId);
 
   async function saveCheck(): Promise<void> {

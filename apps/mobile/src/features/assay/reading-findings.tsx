@@ -1,10 +1,19 @@
-import { formatDate, formatDeviation, type CheckedItem, type LikelyCause } from '@yttria/dosimetry';
+import {
+  formatDate,
+  formatDeviation,
+  WARNING_THRESHOLDS,
+  type CheckedItem,
+  type LikelyCause,
+} from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
 
 const VERDICTS = {
   none: { tone: 'positive', title: 'This reading matches the order.' },
-  warning: { tone: 'warning', title: 'This reading is more than 10 % from the order.' },
+  warning: {
+    tone: 'warning',
+    title: `This reading is more than ${WARNING_THRESHOLDS.deviationWarningPct} % from the order.`,
+  },
   danger: { tone: 'danger', title: 'This reading does not match the order.' },
 } as const;
 

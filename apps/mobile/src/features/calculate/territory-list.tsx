@@ -18,7 +18,7 @@ import { ListRow } from '../../ui/list-row';
 import { NO_VALUE } from '../../ui/result-card';
 import { Section } from '../../ui/section';
 import { Tile } from '../../ui/tile';
-import { COMPARTMENT_PREFIXES, joinParts, MODEL_LABELS } from '../shared/format-labels';
+import { COMPARTMENT_PREFIXES, joinParts, MODEL_LABELS, NO_OVERLAP_NOTE } from '../shared/format-labels';
 import { formatProblem, openTerritory } from './draft-problem';
 import { useChangeInput } from './use-change-input';
 
@@ -73,7 +73,7 @@ export function TerritoryList(): ReactNode {
     <Section
       title="Territories"
       detail={`${ids.length} of ${MAX_TERRITORY_COUNT}`}
-      footnote="Territories are assumed distinct. Overlap is not modelled."
+      footnote={NO_OVERLAP_NOTE}
     >
       <ListCard>
         {ids.map((id, index) => (

@@ -1,10 +1,6 @@
 import {
   formatActivity,
-  formatDateTime,
-  formatDose,
   formatInput,
-  formatTimeZone,
-  formatUtcOffset,
   listAssayItems,
   listPlannedDoses,
   type OrderResult,
@@ -24,9 +20,11 @@ import { DeviationBadge } from '../shared/deviation-badge';
 import {
   COMPARTMENT_PREFIXES,
   formatActivityAndDoses,
-  formatBothUnits,
+  formatCheckTotal,
   formatDoses,
+  formatZonedDateTime,
   listAssayLines,
+  NO_OVERLAP_NOTE,
 } from '../shared/format-labels';
 import { OrderRows } from '../shared/order-rows';
 import { useCaseClock } from '../shared/use-case-clock';
@@ -71,12 +69,8 @@ export function OrderSummary({
 }
 
 export function CheckSummary({ check, use24h }: { check: TreatmentCheck; use24h: boolean }): ReactNode {
-  const totalLabel = check.isComplete ? 'Delivered' : 'Measured so far';
   return (
-    <Section
-      title="Treatment day"
-      footnote={`${totalLabel} ${formatBothUnits(check.totalActivityGBq)} · lung ${formatDose(check.lungDoseGy)}`}
-    >
+    <Section title="Treatment day" footnote={formatCheckTotal(check)}>
       <ListCard>
         {check.items.map((item) => (
           <ListRow
@@ -120,7 +114,7 @@ export function PlanSummary({
 }): ReactNode {
   const { treatmentAt, timeZone, lungShuntPct, lungMassKg, priorLungDoseGy, residualPct } = savedCase;
   return (
-    <Section title="Plan" footnote="Territories are assumed distinct. Overlap is not modelled.">
+    <Section title="Plan" footnote={NO_OVERLAP_NOTE}>
       <ListCard>
         {plan.territories.map((territory, index) => (
           <ListRow
@@ -136,10 +130,7 @@ export function PlanSummary({
         <ListRow title="Lung mass" value={`${formatInput(lungMassKg, 1)} kg`} />
         <ListRow title="Earlier lung dose" value={`${formatInput(priorLungDoseGy)} Gy`} />
         <ListRow title="Expected residual" value={`${formatInput(residualPct)} %`} />
-        <ListRow
-          title="Treatment"
-          subtitle={`${formatDateTime(treatmentAt, use24h)} ${formatTimeZone(timeZone)} (${formatUtcOffset(treatmentAt)})`}
-        />
+        <ListRow title="Treatment" subtitle={formatZonedDateTime(treatmentAt, timeZone, use24h)} />
       </ListCard>
     </Section>
   );

@@ -2,7 +2,6 @@ import {
   formatCalibrationWeek,
   formatDate,
   formatDeviation,
-  formatDose,
   formatMicrolitres,
   formatQuantity,
   formatSphereCount,
@@ -18,8 +17,8 @@ import {
 import escapeHtml from 'escape-html';
 import uniq from 'lodash/uniq';
 import {
-  formatBothUnits,
   formatCalibrationClocks,
+  formatCheckTotal,
   formatCount,
   formatElapsedHours,
   listAssayLines,
@@ -129,7 +128,7 @@ function listResinBlocks(order: ResinOrderResult, context: ReportContext): Block
 }
 
 function listCheckBlocks(check: TreatmentCheck, { layout, use24h }: ReportContext): Block[] {
-  const total = `${check.isComplete ? 'Delivered' : 'Measured so far'} ${formatBothUnits(check.totalActivityGBq)} · lung ${formatDose(check.lungDoseGy)}.`;
+  const total = `${formatCheckTotal(check)}.`;
   const readings = layout.hasReadings
     ? check.items.map(
         ({ name, assay }) => `<b>${escapeHtml(name)}</b> ${listAssayLines(assay, use24h).join('; ')}.`,

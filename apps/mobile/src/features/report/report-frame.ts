@@ -3,14 +3,13 @@ import {
   formatActivity,
   formatDateTime,
   formatTimeZone,
-  formatUtcOffset,
   formatValue,
 } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
 import { createLogoSvg } from '../../ui/logo-geometry';
 import { PALETTES } from '../../ui/tokens';
 import { APP_VERSION } from '../shared/app-info';
-import { PRODUCT_LABELS } from '../shared/format-labels';
+import { formatZonedDateTime, PRODUCT_LABELS } from '../shared/format-labels';
 import { estimateLineCount } from './estimate-text';
 import { createParagraph, type Block } from './report-blocks';
 import type { ReportContext } from './report-context';
@@ -24,7 +23,7 @@ export function createHeader({ savedCase, use24h, layout }: ReportContext): Bloc
   const widthPx = getContentWidthPx(layout) - BRAND_WIDTH_EM * layout.fontPx;
   const title = escapeHtml(label);
   const titleLineCount = estimateLineCount(`<b>${title}</b>`, widthPx / (layout.fontPx * layout.titleScale));
-  const treatment = `${formatDateTime(treatmentAt, use24h)} ${formatTimeZone(timeZone)} (${formatUtcOffset(treatmentAt)})`;
+  const treatment = formatZonedDateTime(treatmentAt, timeZone, use24h);
   const subtitle = createParagraph(
     escapeHtml(`${PRODUCT_LABELS[product]} microspheres · treatment ${treatment}`),
     layout,

@@ -9,6 +9,7 @@ import {
   formatQuantity,
   formatTime,
   formatTimeZone,
+  formatUtcOffset,
   formatValue,
   getLocalDate,
   INPUT_RANGES,
@@ -17,6 +18,7 @@ import {
   type DecayedGlassVial,
   type Delivery,
   type Reading,
+  type TreatmentCheck,
 } from '@yttria/dosimetry';
 
 export const PRODUCT_LABELS = { glass: 'Glass', resin: 'Resin' } as const;
@@ -24,6 +26,7 @@ export const MODEL_LABELS = { single: 'Single', partition: 'Partition' } as cons
 /** Precedes a dose: "tumour 205 Gy". */
 export const COMPARTMENT_PREFIXES = { whole: '', tumour: 'tumour ', normal: 'normal ' } as const;
 
+export const NO_OVERLAP_NOTE = 'Territories are assumed distinct. Overlap is not modelled.';
 export const IMPLAUSIBLE_INTERVAL_MESSAGE = `Must be within ${INPUT_RANGES.elapsedHours.max / 24} days of the treatment.`;
 
 export function joinParts(parts: (string | false | null | undefined)[]): string {
@@ -84,6 +87,17 @@ export function listAssayLines({ reading, adminAt, residualReading }: AssayInput
     ...(adminAt ? [`given ${formatDateTime(adminAt, use24h, 'dayMonth')}`] : []),
     ...(residualReading ? [`residual ${formatReading(residualReading, use24h)}`] : []),
   ];
+}
+
+/** "Delivered 3.45 GBq · 93.3 mCi · lung 10.4 Gy" */
+export function formatCheckTotal({ isComplete, totalActivityGBq, lungDoseGy }: TreatmentCheck): string {
+  const label = isComplete ? 'Delivered' : 'Measured so far';
+  return `${label} ${formatBothUnits(totalActivityGBq)} · lung ${formatDose(lungDoseGy)}`;
+}
+
+/** "Wed 20 Jan 2027, 10:00 Chicago (UTC−06:00)" */
+export function formatZonedDateTime(dateTime: string, timeZone: string, use24h: boolean): string {
+  return `${formatDateTime(dateTime, use24h)} ${formatTimeZone(timeZone)} (${formatUtcOffset(dateTime)})`;
 }
 
 export interface Calibration {

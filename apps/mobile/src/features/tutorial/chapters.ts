@@ -106,7 +106,7 @@ export const CHAPTERS: readonly Chapter[] = [
         route: '/vials/glass',
         anchor: 'gridCells',
         title: 'Read the grid',
-        text: 'A glass vial is given whole, so size and day set the dose. Shaded cells are within 10 %.',
+        text: `A glass vial is given whole, so size and day set the dose. Shaded cells are within ${WARNING_THRESHOLDS.deviationWarningPct} %.`,
       },
       {
         route: '/vials/glass',

@@ -2,6 +2,7 @@ import {
   buildDecayGrid,
   formatDate,
   isSundayDate,
+  WARNING_THRESHOLDS,
   type DecayGrid,
   type DecayGridCell,
   type OrderTarget,
@@ -37,7 +38,7 @@ function GridLegend({ target, hasOtherVials }: { target: OrderTarget; hasOtherVi
     <View className="mt-1.5 flex-row flex-wrap items-center gap-1 border-t border-border px-gap py-2.5">
       <View className="h-3.5 w-3.5 rounded border border-primary bg-primary-subtle" />
       <Text variant="small" color="foreground-muted" className="mr-2">
-        Within 10 %
+        {`Within ${WARNING_THRESHOLDS.deviationWarningPct} %`}
       </Text>
       <Icon name="star" size="tiny" color="primary" />
       <Text variant="small" color="foreground-muted" className="grow">

@@ -14,7 +14,7 @@ import { Banner } from '../../../ui/banner';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { formatCount } from '../../shared/format-labels';
-import { getLimitGroup, listOrderGroups, type StepGroup } from '../../shared/step-groups';
+import { getLimitGroup, listOrderGroups } from '../../shared/step-groups';
 import { TreatmentWindowCard } from '../../shared/treatment-window-card';
 import { WarningList } from '../../shared/warning-list';
 import { StepGroupList, WorkingCard } from '../../shared/working-card';
@@ -43,7 +43,7 @@ const MODE_OPTIONS = [
 
 const MODE_COMPONENTS = { grid: DecayGridMode, target: ByDateMode, bestFit: BestFitMode };
 
-function listPickerGroups(picker: GlassPicker): StepGroup[] {
+function PickerSteps({ picker }: { picker: GlassPicker }): ReactNode {
   const { mode, order, warnings, sundayCalibrations } = picker;
   const options =
     mode === 'target' ? listCalibrationOptions({ ...picker, calibrationDateTimes: sundayCalibrations }) : [];
@@ -51,9 +51,8 @@ function listPickerGroups(picker: GlassPicker): StepGroup[] {
     title: `Calibration of ${formatDate(calibrationAt, 'dayMonth')}`,
     steps,
   }));
-  return order.vialCount > 0
-    ? [...optionGroups, ...listOrderGroups(order), getLimitGroup(warnings)]
-    : optionGroups;
+  const orderGroups = order.vialCount > 0 ? [...listOrderGroups(order), getLimitGroup(warnings)] : [];
+  return <StepGroupList groups={[...optionGroups, ...orderGroups]} />;
 }
 
 function ChosenOrderDetails({ picker }: { picker: GlassPicker }): ReactNode {
@@ -141,7 +140,7 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
         hoursField={hoursField}
       />
       <WorkingCard>
-        <StepGroupList groups={listPickerGroups(deferredPicker)} />
+        <PickerSteps picker={deferredPicker} />
       </WorkingCard>
     </Screen>
   );

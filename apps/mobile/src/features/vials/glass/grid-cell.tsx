@@ -3,6 +3,7 @@ import {
   formatDeviation,
   formatDose,
   formatValue,
+  WARNING_THRESHOLDS,
   type DecayGridCell,
 } from '@yttria/dosimetry';
 import { memo, type ReactNode } from 'react';
@@ -65,7 +66,7 @@ function describeCell({ cell, dateLabel, isPreCalibration, isNearest }: GridCell
     `${cell.nominalGBq} GBq vial on ${dateLabel}`,
     isPreCalibration && 'pre-calibration',
     formatDeviation(cell.deviationPct),
-    cell.severity === 'none' && 'within 10 %',
+    cell.severity === 'none' && `within ${WARNING_THRESHOLDS.deviationWarningPct} %`,
     isNearest && 'nearest',
   ];
   return parts.filter(Boolean).join(', ');
