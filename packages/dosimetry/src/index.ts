@@ -33,7 +33,7 @@ export {
   resolveSchedule,
 } from './time/zoned-time';
 
-export { calculatePlan, type Plan } from './plan/calculate-plan';
+export { assemblePlan, calculatePlan, type Plan } from './plan/calculate-plan';
 export { calculateTerritory, type TerritoryResult } from './plan/calculate-territory';
 export type { PlanInput, TerritoryInput } from './plan/plan-input';
 

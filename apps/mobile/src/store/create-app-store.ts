@@ -45,7 +45,10 @@ function createPersistedReducer<State>(
 export function createAppStore(services: StoreServices): AppStore {
   const rootAdapter = createStorageAdapter(ROOT_FORMAT, services);
   const draftAdapter = createStorageAdapter(DRAFT_FORMAT, services, (result) => {
-    store.dispatch(setDraftWriteFailing(result === 'failed'));
+    const isFailing = result === 'failed';
+    if (isFailing !== store.getState().storage.isDraftWriteFailing) {
+      store.dispatch(setDraftWriteFailing(isFailing));
+    }
   });
   const dependencies: ThunkDependencies = {
     services,

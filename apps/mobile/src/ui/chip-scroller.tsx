@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { Chip } from './chip';
 import { SIZES } from './tokens';
 
@@ -12,6 +13,37 @@ interface ChipScrollerProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
+
+interface IndexedChipProps {
+  index: number;
+  label: string;
+  isSelected: boolean;
+  isDone: boolean;
+  doneDescription: string;
+  onSelect: (index: number) => void;
+  onMeasure: (index: number, x: number) => void;
+}
+
+const IndexedChip = memo(function IndexedChip({
+  index,
+  label,
+  isSelected,
+  isDone,
+  doneDescription,
+  onSelect,
+  onMeasure,
+}: IndexedChipProps): ReactNode {
+  return (
+    <Chip
+      label={label}
+      icon={isDone ? 'check' : undefined}
+      iconDescription={doneDescription}
+      isSelected={isSelected}
+      onPress={() => onSelect(index)}
+      onLayout={({ nativeEvent }) => onMeasure(index, nativeEvent.layout.x)}
+    />
+  );
+});
 
 /** A full-width row of chips that keeps the selected one in view. */
 export function ChipScroller<Value>({
@@ -25,6 +57,16 @@ export function ChipScroller<Value>({
   const chipOffsets = useRef<number[]>([]);
   const isMotionReduced = useReducedMotion();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const selectOption = useLatestCallback((index: number) => {
+    const option = options[index];
+    if (option) {
+      onChange(option.value);
+    }
+  });
+
+  function recordOffset(index: number, x: number): void {
+    chipOffsets.current[index] = x;
+  }
 
   useEffect(() => {
     const x = Math.max(0, (chipOffsets.current[selectedIndex] ?? 0) - SIZES.target);
@@ -41,16 +83,15 @@ export function ChipScroller<Value>({
       >
         <View role="radiogroup" aria-label={accessibleName} className="flex-row gap-2 px-margin">
           {options.map((option, index) => (
-            <Chip
+            <IndexedChip
               key={index}
+              index={index}
               label={option.label}
-              icon={option.isDone ? 'check' : undefined}
-              iconDescription={doneDescription}
               isSelected={index === selectedIndex}
-              onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent }) => {
-                chipOffsets.current[index] = nativeEvent.layout.x;
-              }}
+              isDone={option.isDone}
+              doneDescription={doneDescription}
+              onSelect={selectOption}
+              onMeasure={recordOffset}
             />
           ))}
         </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { InputBox } from './input-box';
+import { InputBox, InputTextContext } from './input-box';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -12,24 +12,25 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   return (
-    <InputBox
-      role="searchbox"
-      aria-label={placeholder}
-      placeholder={placeholder}
-      value={value}
-      onChangeText={onChangeText}
-      autoCapitalize="none"
-      returnKeyType="search"
-      leading={
-        <View className="-mr-1 pl-3">
-          <Icon name="search" color="foreground-muted" />
-        </View>
-      }
-      trailing={
-        value !== '' && (
-          <IconButton icon="close" accessibleName="Clear search" onPress={() => onChangeText('')} />
-        )
-      }
-    />
+    <InputTextContext value={value}>
+      <InputBox
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        returnKeyType="search"
+        leading={
+          <View className="-mr-1 pl-3">
+            <Icon name="search" color="foreground-muted" />
+          </View>
+        }
+        trailing={
+          value !== '' && (
+            <IconButton icon="close" accessibleName="Clear search" onPress={() => onChangeText('')} />
+          )
+        }
+      />
+    </InputTextContext>
   );
 }

@@ -10,9 +10,16 @@ export interface Plan extends CaseTotal {
   warnings: Warning[];
 }
 
-export function calculatePlan(input: PlanInput): Plan {
+/** The plan of `input`, from the result of `calculateTerritory` for each of its territories. */
+export function assemblePlan(input: PlanInput, territories: TerritoryResult[]): Plan {
   assertPlanInput(input);
-  const territories = input.territories.map((territory) => calculateTerritory(territory, input));
   const total = calculateCaseTotal(territories, input);
   return { ...total, input, territories, warnings: getLungWarnings(input, { planned: total }) };
+}
+
+export function calculatePlan(input: PlanInput): Plan {
+  return assemblePlan(
+    input,
+    input.territories.map((territory) => calculateTerritory(territory, input)),
+  );
 }

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import {
   selectDraft,
+  selectProduct,
   selectOrderResult,
   selectPlan,
   selectWarnings,
@@ -43,7 +44,7 @@ function ProductControl(): ReactNode {
     <SegmentedControl
       accessibleName="Product"
       options={PRODUCT_OPTIONS}
-      value={useAppSelector((state) => selectDraft(state).product)}
+      value={useAppSelector(selectProduct)}
       onChange={(product) => changeInput(changeCaseInputs({ product }))}
     />
   );
@@ -64,7 +65,7 @@ function DraftWorking(): ReactNode {
 
 function DraftActions({ onSave }: { onSave: () => void }): ReactNode {
   const requirePlan = useRequirePlan();
-  const product = useAppSelector((state) => selectDraft(state).product);
+  const product = useAppSelector(selectProduct);
   const buttonState = useAppSelector((state) => (selectPlan(state) ? 'enabled' : 'dimmed'));
   return (
     <View className="flex-row gap-2.5 px-margin py-2.5">

@@ -1,7 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
+import { createAppSelector } from '../../store/create-app-selector';
 import type { FieldName } from '../../store/draft/draft-schema';
-import { selectValidatedDraft } from '../../store/draft/draft-selectors';
+import { selectValidatedCaseFields, selectValidatedTerritories } from '../../store/draft/draft-selectors';
 import type { FieldProblem } from '../../store/draft/validate-draft';
 
 export const FIELD_LABELS: Record<FieldName, string> = {
@@ -22,9 +21,9 @@ export function formatProblem({ fieldName, isMissing }: FieldProblem): string {
 }
 
 /** The first field that prevents the plan, and the territory in whose editor it can be reached. */
-export const selectDraftProblem = createSelector(
-  [selectValidatedDraft],
-  ({ territories, problem: caseProblem }) => {
+export const selectDraftProblem = createAppSelector(
+  [selectValidatedTerritories, selectValidatedCaseFields],
+  (territories, { problem: caseProblem }) => {
     const territory = territories.find(({ problem }) => problem !== null) ?? territories[0];
     const problem = territory?.problem ?? caseProblem;
     if (!territory || !problem) {
@@ -34,7 +33,3 @@ export const selectDraftProblem = createSelector(
     return { territoryId: territory.id, fieldName: problem.fieldName, message };
   },
 );
-
-export function openTerritory(id: string, focusedField?: FieldName): void {
-  router.navigate({ pathname: '/territory/[id]', params: { id, focus: focusedField } });
-}

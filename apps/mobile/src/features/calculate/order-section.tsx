@@ -1,7 +1,12 @@
 import { formatDose } from '@yttria/dosimetry';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { selectDraft, selectOpenCase, selectOrderResult } from '../../store/draft/draft-selectors';
+import {
+  selectDraft,
+  selectProduct,
+  selectOpenCase,
+  selectOrderResult,
+} from '../../store/draft/draft-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
@@ -13,7 +18,7 @@ import { useRequirePlan } from './use-require-plan';
 
 function PreviousOrderRow(): ReactNode {
   const requirePlan = useRequirePlan();
-  const product = useAppSelector((state) => selectDraft(state).product);
+  const product = useAppSelector(selectProduct);
   const hasPreviousOrder = useAppSelector(
     (state) => selectDraft(state).previousVialOrder?.product === product,
   );

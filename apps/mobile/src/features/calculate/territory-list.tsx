@@ -15,11 +15,12 @@ import { useAppSelector } from '../../store/hooks';
 import { Icon } from '../../ui/icon';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
-import { NO_VALUE } from '../../ui/result-card';
+import { NO_VALUE } from '../../ui/figure';
 import { Section } from '../../ui/section';
 import { Tile } from '../../ui/tile';
 import { COMPARTMENT_PREFIXES, joinParts, MODEL_LABELS, NO_OVERLAP_NOTE } from '../shared/format-labels';
-import { formatProblem, openTerritory } from './draft-problem';
+import { openTerritory } from '../shared/navigation';
+import { formatProblem } from './draft-problem';
 import { useChangeInput } from './use-change-input';
 
 function describeTerritory({ input, problem }: ValidatedTerritory, isUntouched: boolean): string {

@@ -2,19 +2,20 @@ import { formatDose, hasDangerWarning, WARNING_THRESHOLDS } from '@yttria/dosime
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  selectDraft,
+  selectProduct,
   selectOrderResult,
   selectPlan,
   selectWarnings,
 } from '../../store/draft/draft-selectors';
 import { useAppSelector } from '../../store/hooks';
-import { Figure } from '../../ui/figure';
+import { Figure, NO_VALUE } from '../../ui/figure';
 import { ProgressBar } from '../../ui/progress-bar';
-import { NO_VALUE, ResultCard } from '../../ui/result-card';
+import { ResultCard } from '../../ui/result-card';
 import { getResultColors } from '../../ui/result-surface';
 import { Text } from '../../ui/text';
 import { formatActivityResult, PRODUCT_LABELS } from '../shared/format-labels';
-import { openTerritory, selectDraftProblem } from './draft-problem';
+import { openTerritory } from '../shared/navigation';
+import { selectDraftProblem } from './draft-problem';
 
 const LIMIT_GY = WARNING_THRESHOLDS.lungDoseGy;
 
@@ -50,7 +51,7 @@ function LungDoseLine({
 }
 
 export function TotalCard(): ReactNode {
-  const product = useAppSelector((state) => selectDraft(state).product);
+  const product = useAppSelector(selectProduct);
   const plan = useAppSelector(selectPlan);
   const order = useAppSelector(selectOrderResult);
   const problem = useAppSelector(selectDraftProblem);

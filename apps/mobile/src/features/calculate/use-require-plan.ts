@@ -1,6 +1,7 @@
 import { useAppStore } from '../../store/hooks';
 import { useShowToast } from '../../ui/toast';
-import { openTerritory, selectDraftProblem } from './draft-problem';
+import { openTerritory } from '../shared/navigation';
+import { selectDraftProblem } from './draft-problem';
 
 /** Runs `action` if the draft has a plan; otherwise tells the user which field prevents one. */
 export function useRequirePlan(): (action: () => void) => void {

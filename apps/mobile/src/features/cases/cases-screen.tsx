@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Case } from '../../store/cases/case-schema';
 import { selectCases, selectMatchingCases } from '../../store/cases/case-selectors';
@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SIZES } from '../../ui/tokens';
+import { useSearchQuery } from '../../ui/use-search-query';
 import { goToTab } from '../shared/navigation';
 import { StorageNotice } from '../shared/storage-notice';
 import { CaseRow } from './case-row';
@@ -17,19 +18,18 @@ import { useCaseActions, type CaseActions } from './use-case-actions';
 
 function CaseList({ actions }: { actions: CaseActions }): ReactNode {
   const listRef = useRef<FlashListRef<Case>>(null);
-  const [query, setQuery] = useState('');
+  const { text, setText, query } = useSearchQuery();
   const cases = useAppSelector((state) => selectMatchingCases(state, query));
 
-  function changeQuery(text: string): void {
-    setQuery(text);
+  useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  }, [query]);
 
   return (
     <>
       <View className="gap-gap px-margin pb-1.5 pt-gap">
         <StorageNotice />
-        <SearchField placeholder="Search by label" value={query} onChangeText={changeQuery} />
+        <SearchField placeholder="Search by label" value={text} onChangeText={setText} />
       </View>
       <FlashList
         ref={listRef}
@@ -41,7 +41,7 @@ function CaseList({ actions }: { actions: CaseActions }): ReactNode {
             icon="search"
             title="No case matches"
             message={`No label contains “${query.trim()}”.`}
-            action={{ label: 'Show all cases', onPress: () => changeQuery('') }}
+            action={{ label: 'Show all cases', onPress: () => setText('') }}
           />
         }
         // By default the list holds its position, which would hide a newly saved case above the top edge.

@@ -6,8 +6,7 @@ import { selectUse24h } from '../../store/prefs/prefs-slice';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { DividedList } from '../../ui/divided-list';
-import { Figure } from '../../ui/figure';
-import { NO_VALUE } from '../../ui/result-card';
+import { Figure, NO_VALUE } from '../../ui/figure';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { FieldName } from '../../store/draft/draft-schema';
 
 export type TabPath = '/' | '/cases' | '/learn';
 
@@ -15,4 +16,8 @@ export function goBack(): void {
   if (router.canDismiss()) {
     router.back();
   }
+}
+
+export function openTerritory(id: string, focusedField?: FieldName): void {
+  router.navigate({ pathname: '/territory/[id]', params: { id, focus: focusedField } });
 }

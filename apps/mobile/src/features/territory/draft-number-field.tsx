@@ -1,11 +1,12 @@
 import { INPUT_RANGES } from '@yttria/dosimetry';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { CaseFieldName, FieldName, FieldText, TerritoryFieldName } from '../../store/draft/draft-schema';
 import {
   selectDraft,
   selectTerritoryDraft,
-  selectValidatedDraft,
+  selectValidatedCaseFields,
   selectValidatedTerritory,
 } from '../../store/draft/draft-selectors';
 import { changeCaseInputs, changeTerritoryInputs } from '../../store/draft/draft-slice';
@@ -64,31 +65,42 @@ function DraftNumberField({
 
 export function TerritoryNumberField({
   id,
+  name,
   ...props
 }: FieldProps<TerritoryFieldName> & { id: string }): ReactNode {
   const changeInput = useChangeInput();
-  const text = useAppSelector((state) => selectTerritoryDraft(state, id)?.[props.name]);
-  const error = useAppSelector((state) => selectValidatedTerritory(state, id)?.fields[props.name]?.error);
+  const fieldState = useAppSelector(
+    (state) => ({
+      text: selectTerritoryDraft(state, id)?.[name],
+      error: selectValidatedTerritory(state, id)?.fields[name]?.error,
+    }),
+    shallowEqual,
+  );
   return (
     <DraftNumberField
       {...props}
-      text={text}
-      error={error}
-      onChangeText={(value) => changeInput(changeTerritoryInputs({ id, [props.name]: value }))}
+      {...fieldState}
+      name={name}
+      onChangeText={(text) => changeInput(changeTerritoryInputs({ id, [name]: text }))}
     />
   );
 }
 
-export function CaseNumberField(props: FieldProps<CaseFieldName>): ReactNode {
+export function CaseNumberField({ name, ...props }: FieldProps<CaseFieldName>): ReactNode {
   const changeInput = useChangeInput();
-  const text = useAppSelector((state) => selectDraft(state)[props.name]);
-  const error = useAppSelector((state) => selectValidatedDraft(state).fields[props.name].error);
+  const fieldState = useAppSelector(
+    (state) => ({
+      text: selectDraft(state)[name],
+      error: selectValidatedCaseFields(state).fields[name].error,
+    }),
+    shallowEqual,
+  );
   return (
     <DraftNumberField
       {...props}
-      text={text}
-      error={error}
-      onChangeText={(value) => changeInput(changeCaseInputs({ [props.name]: value }))}
+      {...fieldState}
+      name={name}
+      onChangeText={(text) => changeInput(changeCaseInputs({ [name]: text }))}
     />
   );
 }

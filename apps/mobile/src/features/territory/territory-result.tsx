@@ -1,11 +1,12 @@
 import { formatDose, hasDangerWarning } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { FieldName } from '../../store/draft/draft-schema';
 import {
   selectPlan,
   selectTerritoryDraft,
   selectTerritoryResult,
-  selectValidatedDraft,
+  selectValidatedCaseFields,
   selectValidatedTerritory,
   selectWarnings,
 } from '../../store/draft/draft-selectors';
@@ -23,13 +24,16 @@ interface TerritoryResultProps {
 }
 
 export function TerritoryResult({ id, isCompact, onRequestFocus }: TerritoryResultProps): ReactNode {
-  const model = useAppSelector((state) => selectTerritoryDraft(state, id)?.model);
-  const result = useAppSelector((state) => selectTerritoryResult(state, id));
-  const lungDoseGy = useAppSelector((state) => selectPlan(state)?.lungDoseGy);
-  const problem = useAppSelector(
-    (state) => selectValidatedTerritory(state, id)?.problem ?? selectValidatedDraft(state).problem,
+  const { model, result, lungDoseGy, problem, isDanger } = useAppSelector(
+    (state) => ({
+      model: selectTerritoryDraft(state, id)?.model,
+      result: selectTerritoryResult(state, id),
+      lungDoseGy: selectPlan(state)?.lungDoseGy,
+      problem: selectValidatedTerritory(state, id)?.problem ?? selectValidatedCaseFields(state).problem,
+      isDanger: hasDangerWarning(selectWarnings(state)),
+    }),
+    shallowEqual,
   );
-  const isDanger = useAppSelector((state) => hasDangerWarning(selectWarnings(state)));
 
   const liverDoses =
     model === 'partition'

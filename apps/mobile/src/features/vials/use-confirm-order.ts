@@ -20,6 +20,10 @@ export function useConfirmOrder(
   const showToast = useShowToast();
 
   return async (vialOrder, treatmentAt) => {
+    if (hoursField?.isPending) {
+      // `treatmentAt` is still the time from before the last typed digit.
+      return;
+    }
     if (hoursField?.error) {
       showToast({ kind: 'error', message: 'Correct the hours after calibration first.' });
     } else if (await orderSchedule.requireAnswer()) {

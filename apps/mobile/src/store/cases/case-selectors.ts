@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createAppSelector } from '../create-app-selector';
 import { normalizeSearchText } from '../normalize-search-text';
 import type { RootState } from '../root-state';
 import type { Case } from './case-schema';
@@ -11,7 +11,7 @@ export function selectCaseById(state: RootState, caseId: string): Case | undefin
   return selectCases(state).find((savedCase) => savedCase.id === caseId);
 }
 
-const selectSearchIndex = createSelector([selectCases], (cases) =>
+const selectSearchIndex = createAppSelector([selectCases], (cases) =>
   cases
     .map((savedCase) => ({
       savedCase,
@@ -22,10 +22,8 @@ const selectSearchIndex = createSelector([selectCases], (cases) =>
 );
 
 /** The cases whose label contains `query`, ignoring case and accents, newest first. */
-export const selectMatchingCases = createSelector(
+export const selectMatchingCases = createAppSelector(
   [selectSearchIndex, (_: RootState, query: string) => normalizeSearchText(query)],
   (index, searchText) =>
     index.filter((entry) => entry.searchText.includes(searchText)).map((entry) => entry.savedCase),
-  // The default cache would keep the result of every query ever typed.
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

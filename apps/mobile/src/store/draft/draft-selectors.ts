@@ -1,19 +1,27 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  calculatePlan,
+  assemblePlan,
   calculateTerritory,
   evaluateOrder,
   getCaseWarnings,
+  type Product,
+  type TerritoryInput,
   type TerritoryResult,
 } from '@yttria/dosimetry';
 import isEqual from 'lodash/isEqual';
 import { buildCase, getRetainedAssays } from '../cases/build-case';
 import { selectCases } from '../cases/case-selectors';
+import { createAppSelector } from '../create-app-selector';
 import { selectPrefs } from '../prefs/prefs-slice';
 import type { RootState } from '../root-state';
 import { createDraftFromCase } from './create-draft';
 import type { Draft, TerritoryDraft } from './draft-schema';
-import { validateDraft, type ValidatedTerritory } from './validate-draft';
+import {
+  createPlanInput,
+  validateCaseFields,
+  validateTerritories,
+  type ValidatedTerritory,
+} from './validate-draft';
 
 export function selectDraft(state: RootState): Draft {
   return state.editor.draft;
@@ -23,43 +31,66 @@ export function selectTerritoryDraft(state: RootState, territoryId: string): Ter
   return selectDraft(state).territories.find(({ id }) => id === territoryId);
 }
 
-export const selectValidatedDraft = createSelector(
+export function selectProduct(state: RootState): Product {
+  return selectDraft(state).product;
+}
+
+export const selectValidatedCaseFields = createAppSelector(
   [
-    selectDraft,
+    (state: RootState) => selectDraft(state).lungShuntPct,
+    (state: RootState) => selectDraft(state).lungMassKg,
+    (state: RootState) => selectDraft(state).priorLungDoseGy,
+    (state: RootState) => selectDraft(state).residualPct,
     (state: RootState) => state.decimalSeparator,
     (state: RootState) => selectPrefs(state).defaultLungMassKg,
   ],
-  validateDraft,
+  (lungShuntPct, lungMassKg, priorLungDoseGy, residualPct, separator, defaultLungMassKg) =>
+    validateCaseFields(
+      { lungShuntPct, lungMassKg, priorLungDoseGy, residualPct },
+      separator,
+      defaultLungMassKg,
+    ),
+);
+
+export const selectValidatedTerritories = createAppSelector(
+  [(state: RootState) => selectDraft(state).territories, (state: RootState) => state.decimalSeparator],
+  validateTerritories,
 );
 
 export function selectValidatedTerritory(
   state: RootState,
   territoryId: string,
 ): ValidatedTerritory | undefined {
-  return selectValidatedDraft(state).territories.find(({ id }) => id === territoryId);
+  return selectValidatedTerritories(state).find(({ id }) => id === territoryId);
 }
 
-/** Null while any field is missing or invalid. */
-export const selectPlan = createSelector(
-  [selectValidatedDraft],
-  ({ input }) => input && calculatePlan(input),
+/** A keystroke changes one territory, so the others are not calculated again. */
+const calculateTerritoryOnce = weakMapMemoize(
+  (input: TerritoryInput, product: Product, lungShuntPct: number, residualPct: number) =>
+    calculateTerritory(input, { product, lungShuntPct, residualPct }),
 );
 
 /** A valid territory has its own result even while another one prevents the plan. */
-const selectTerritoryResults = createSelector(
-  [selectPlan, selectValidatedDraft, (state: RootState) => selectDraft(state).product],
-  (plan, { fields, problem, territories }, product): TerritoryResult[] => {
+const selectTerritoryResults = createAppSelector(
+  [selectProduct, selectValidatedCaseFields, selectValidatedTerritories],
+  (product, { fields, problem }, territories): TerritoryResult[] => {
     const lungShuntPct = fields.lungShuntPct.value;
     const residualPct = fields.residualPct.value;
     if (problem !== null || lungShuntPct === null || residualPct === null) {
       return [];
     }
-    return (
-      plan?.territories ??
-      territories.flatMap(({ input }) =>
-        input ? [calculateTerritory(input, { product, lungShuntPct, residualPct })] : [],
-      )
+    return territories.flatMap(({ input }) =>
+      input ? [calculateTerritoryOnce(input, product, lungShuntPct, residualPct)] : [],
     );
+  },
+);
+
+/** Null while any field is missing or invalid. */
+export const selectPlan = createAppSelector(
+  [selectProduct, selectValidatedCaseFields, selectValidatedTerritories, selectTerritoryResults],
+  (product, caseFields, territories, territoryResults) => {
+    const input = createPlanInput(product, caseFields, territories);
+    return input && assemblePlan(input, territoryResults);
   },
 );
 
@@ -67,24 +98,28 @@ export function selectTerritoryResult(state: RootState, territoryId: string): Te
   return selectTerritoryResults(state).find(({ id }) => id === territoryId);
 }
 
-export const selectOrderResult = createSelector(
-  [selectPlan, selectDraft],
-  (plan, { vialOrder, treatmentAt }) => plan && vialOrder && evaluateOrder(plan, vialOrder, treatmentAt),
+export const selectOrderResult = createAppSelector(
+  [
+    selectPlan,
+    (state: RootState) => selectDraft(state).vialOrder,
+    (state: RootState) => selectDraft(state).treatmentAt,
+  ],
+  (plan, vialOrder, treatmentAt) => plan && vialOrder && evaluateOrder(plan, vialOrder, treatmentAt),
 );
 
-export const selectWarnings = createSelector(
+export const selectWarnings = createAppSelector(
   [selectPlan, selectOrderResult],
   (plan, order) => (plan ? getCaseWarnings(plan, order) : []),
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 /** The saved case that the draft edits, if it has been saved. */
-export const selectOpenCase = createSelector(
+export const selectOpenCase = createAppSelector(
   [selectCases, (state: RootState) => selectDraft(state).id],
   (cases, draftId) => cases.find(({ id }) => id === draftId),
 );
 
-export const selectHasUnsavedChanges = createSelector(
+export const selectHasUnsavedChanges = createAppSelector(
   [selectDraft, selectPlan, selectOpenCase],
   (draft, plan, openCase) => {
     if (!openCase || !plan) {

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { DecimalSeparator, PlanInput, TerritoryInput } from '@yttria/dosimetry';
-import type { CaseFieldName, Draft, FieldName, TerritoryDraft, TerritoryFieldName } from './draft-schema';
+import type { DecimalSeparator, PlanInput, Product, TerritoryInput } from '@yttria/dosimetry';
+import type { CaseFieldName, FieldName, FieldText, TerritoryDraft, TerritoryFieldName } from './draft-schema';
 import { isBlank, validateField, type FieldResult } from './field-text';
 
 /** The first field that prevents a result. */
@@ -18,17 +18,14 @@ export interface ValidatedTerritory {
   input: TerritoryInput | null;
 }
 
-export interface ValidatedDraft {
+export interface ValidatedCaseFields {
   fields: Record<CaseFieldName, FieldResult>;
-  /** Among the case-wide fields only. */
   problem: FieldProblem | null;
-  territories: ValidatedTerritory[];
-  input: PlanInput | null;
 }
 
 function findProblem<Name extends FieldName>(
   fields: Partial<Record<Name, FieldResult>>,
-  texts: Record<NoInfer<Name>, string | null>,
+  texts: Record<NoInfer<Name>, FieldText>,
 ): FieldProblem | null {
   const fieldName = (Object.keys(fields) as Name[]).find((name) => fields[name]?.value === null);
   return fieldName ? { fieldName, isMissing: isBlank(texts[fieldName]) } : null;
@@ -68,14 +65,16 @@ function validateTerritory(
     return { id, name, fields, problem, input: null };
   }
 
+  // The single-compartment model ignores the partition fields, but they are saved for a switch back.
+  const getPartitionValue = (fieldName: 'tumourVolumeMl' | 'tnRatio'): number | null =>
+    (fields[fieldName] ?? validateField(territory[fieldName], fieldName, separator)).value;
   const input: TerritoryInput = {
     id,
     name,
     model,
     perfusedVolumeMl,
-    // The single-compartment model ignores these two, but they are saved for a switch back.
-    tumourVolumeMl: validateField(territory.tumourVolumeMl, 'tumourVolumeMl', separator).value,
-    tnRatio: validateField(territory.tnRatio, 'tnRatio', separator).value,
+    tumourVolumeMl: getPartitionValue('tumourVolumeMl'),
+    tnRatio: getPartitionValue('tnRatio'),
     targetDoseGy,
     doseTarget: model === 'single' ? 'whole' : territory.doseTarget,
   };
@@ -85,48 +84,45 @@ function validateTerritory(
 /** A keystroke changes one territory, so the others are not parsed again. */
 const validateTerritoryOnce = weakMapMemoize(validateTerritory);
 
-export function validateDraft(
-  draft: Draft,
+export function validateTerritories(
+  territories: readonly TerritoryDraft[],
+  separator: DecimalSeparator,
+): ValidatedTerritory[] {
+  return territories.map((territory, index) => validateTerritoryOnce(territory, index, separator));
+}
+
+export function validateCaseFields(
+  texts: Record<CaseFieldName, FieldText>,
   separator: DecimalSeparator,
   defaultLungMassKg: number,
-): ValidatedDraft {
+): ValidatedCaseFields {
   const validateOptional = (name: CaseFieldName, defaultValue: number): FieldResult =>
-    isBlank(draft[name]) ? { value: defaultValue, error: null } : validateField(draft[name], name, separator);
+    isBlank(texts[name]) ? { value: defaultValue, error: null } : validateField(texts[name], name, separator);
   const fields = {
-    lungShuntPct: validateField(draft.lungShuntPct, 'lungShuntPct', separator),
+    lungShuntPct: validateField(texts.lungShuntPct, 'lungShuntPct', separator),
     lungMassKg: validateOptional('lungMassKg', defaultLungMassKg),
     priorLungDoseGy: validateOptional('priorLungDoseGy', 0),
     residualPct: validateOptional('residualPct', 0),
   };
-  const territories = draft.territories.map((territory, index) =>
-    validateTerritoryOnce(territory, index, separator),
-  );
+  return { fields, problem: findProblem(fields, texts) };
+}
 
+/** Null while any field is missing or invalid. */
+export function createPlanInput(
+  product: Product,
+  { fields }: ValidatedCaseFields,
+  validatedTerritories: readonly ValidatedTerritory[],
+): PlanInput | null {
   const lungShuntPct = fields.lungShuntPct.value;
   const lungMassKg = fields.lungMassKg.value;
   const priorLungDoseGy = fields.priorLungDoseGy.value;
   const residualPct = fields.residualPct.value;
-  const inputs = territories.map((territory) => territory.input);
+  const territories = validatedTerritories.map((territory) => territory.input);
   const isValid =
     lungShuntPct !== null &&
     lungMassKg !== null &&
     priorLungDoseGy !== null &&
     residualPct !== null &&
-    inputs.every((input) => input !== null);
-
-  return {
-    fields,
-    problem: findProblem(fields, draft),
-    territories,
-    input: isValid
-      ? {
-          product: draft.product,
-          lungShuntPct,
-          lungMassKg,
-          priorLungDoseGy,
-          residualPct,
-          territories: inputs,
-        }
-      : null,
-  };
+    territories.every((input) => input !== null);
+  return isValid ? { product, lungShuntPct, lungMassKg, priorLungDoseGy, residualPct, territories } : null;
 }

@@ -47,7 +47,10 @@ export function CalibrationCard({
             unit="h"
             keyboardType={SIGNED_KEYBOARD_TYPE}
             selectTextOnFocus
-            {...hoursField}
+            value={hoursField.value}
+            hint={hoursField.hint}
+            error={hoursField.error}
+            onChangeText={hoursField.onChangeText}
           />
         </View>
       )}

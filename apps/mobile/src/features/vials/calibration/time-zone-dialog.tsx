@@ -11,6 +11,7 @@ import { ListRow } from '../../../ui/list-row';
 import { SearchField } from '../../../ui/search-field';
 import { SIZES } from '../../../ui/tokens';
 import { useBackHandler } from '../../../ui/use-back-handler';
+import { useSearchQuery } from '../../../ui/use-search-query';
 import { filterTimeZones, findKnownName, listTimeZones, type TimeZoneEntry } from './time-zone-search';
 
 interface TimeZoneDialogProps {
@@ -41,7 +42,7 @@ export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { clock } = useServices();
   const [entries] = useState(() => listTimeZones([props.selectedTimeZone, clock.getTimeZone()]));
-  const [query, setQuery] = useState('');
+  const { text, setText, query } = useSearchQuery();
   const cancel = (): void => props.onClose(null);
   useBackHandler(cancel);
   if (use(DialogClosingContext)) {
@@ -58,7 +59,7 @@ export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
     >
       <Header title="Time zone" onBack={cancel} />
       <View className="px-margin pb-1.5 pt-gap">
-        <SearchField placeholder="Search by city or country" value={query} onChangeText={setQuery} />
+        <SearchField placeholder="Search by city or country" value={text} onChangeText={setText} />
       </View>
       <FlashList
         key={query}

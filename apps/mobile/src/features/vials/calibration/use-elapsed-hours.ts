@@ -5,7 +5,7 @@ import {
   formatDateTime,
   formatTimeZone,
 } from '@yttria/dosimetry';
-import { useState } from 'react';
+import { useState, useTransition } from 'react';
 import { useServices } from '../../../services/services-context';
 import { formatFieldText, validateField } from '../../../store/draft/field-text';
 import { useAppSelector } from '../../../store/hooks';
@@ -15,6 +15,8 @@ export interface ElapsedHoursField {
   value: string;
   hint: string;
   error: string | null;
+  /** True until the figures have caught up with the typed text. */
+  isPending: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -38,12 +40,13 @@ export function useElapsedHours(
   const { decimalSeparator } = useServices().locale;
   const use24h = useAppSelector(selectUse24h);
   const [lastEntry, setLastEntry] = useState<Entry | null>(null);
+  const [isPending, startTransition] = useTransition();
   if (calibrationAt === null) {
     return null;
   }
 
-  const entry =
-    lastEntry?.treatmentAt === treatmentAt && lastEntry.calibrationAt === calibrationAt ? lastEntry : null;
+  const isEntryApplied = lastEntry?.treatmentAt === treatmentAt && lastEntry.calibrationAt === calibrationAt;
+  const entry = isPending || isEntryApplied ? lastEntry : null;
   const roundedHours = Math.round(calculateElapsedHours(calibrationAt, treatmentAt) * 100) / 100;
   const treatment = `${formatDateTime(treatmentAt, use24h, 'dayMonth')} ${formatTimeZone(timeZone)}`;
 
@@ -51,13 +54,15 @@ export function useElapsedHours(
     value: entry?.text ?? formatFieldText(roundedHours, decimalSeparator),
     hint: `From ${formatDate(calibrationAt, 'dayMonth')} to treatment on ${treatment}`,
     error: entry?.error ?? null,
+    isPending,
     onChangeText: (text) => {
       const { value, error } = validateField(text, 'elapsedHours', decimalSeparator);
       const originalTreatmentAt = entry?.originalTreatmentAt ?? treatmentAt;
       const nextTreatmentAt =
         value === null ? originalTreatmentAt : addElapsedHours(calibrationAt, value, timeZone);
       setLastEntry({ text, error, calibrationAt, treatmentAt: nextTreatmentAt, originalTreatmentAt });
-      onChangeTreatmentAt(nextTreatmentAt);
+      // The digit appears at once. Every figure of the picker then changes together, in an interruptible render.
+      startTransition(() => onChangeTreatmentAt(nextTreatmentAt));
     },
   };
 }

@@ -32,3 +32,14 @@ export function getPlannedDayOffset(columns: ColumnLayout[], viewportWidth: numb
   );
   return plannedIndex < 0 ? 0 : sumColumnWidths(columns.slice(0, firstIndex)) + GRID_SIZES.gap;
 }
+
+export function isColumnInView(
+  columns: ColumnLayout[],
+  index: number,
+  offset: number,
+  viewportWidth: number,
+): boolean {
+  const left = sumColumnWidths(columns.slice(0, index)) + GRID_SIZES.gap;
+  const right = sumColumnWidths(columns.slice(0, index + 1));
+  return right > offset && left < offset + viewportWidth;
+}

@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { formatQuantity, type DecayGrid, type DecayGridCell } from '@yttria/dosimetry';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import range from 'lodash/range';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { createRequiredContext } from '../../../ui/create-required-context';
-import { NO_VALUE } from '../../../ui/result-card';
+import { NO_VALUE } from '../../../ui/figure';
 import { Text } from '../../../ui/text';
 import { GRID_SIZES } from '../../../ui/tokens';
 import { useFontScale, useLineScale } from '../../../ui/use-font-scale';
 import { GridCell } from './grid-cell';
-import { getPlannedDayOffset, layOutColumn, sumColumnWidths, type ColumnLayout } from './grid-columns';
+import {
+  getPlannedDayOffset,
+  isColumnInView,
+  layOutColumn,
+  sumColumnWidths,
+  type ColumnLayout,
+} from './grid-columns';
 
 interface GridTableProps {
   grid: DecayGrid;
@@ -71,7 +78,7 @@ function SizeColumn({
   );
 }
 
-interface RowContent extends Pick<GridTableProps, 'selectedSizeGBq' | 'onPressCell'> {
+interface RowContent extends Pick<GridTableProps, 'sizesGBq' | 'selectedSizeGBq' | 'onPressCell'> {
   columns: ColumnLayout[];
   nearestCell: DecayGridCell | null;
   rowStyle: ViewStyle;
@@ -80,8 +87,9 @@ interface RowContent extends Pick<GridTableProps, 'selectedSizeGBq' | 'onPressCe
 /** Rows read their content from context, so that a tap does not make the list measure itself again. */
 const [RowContext, useRowContent] = createRequiredContext<RowContent>('RowContext');
 
-function GridRow({ sizeGBq }: { sizeGBq: number }): ReactNode {
-  const { columns, nearestCell, selectedSizeGBq, rowStyle, onPressCell } = useRowContent();
+function GridRow({ rowIndex }: { rowIndex: number }): ReactNode {
+  const { columns, nearestCell, sizesGBq, selectedSizeGBq, rowStyle, onPressCell } = useRowContent();
+  const sizeGBq = sizesGBq[rowIndex];
   return (
     <View style={rowStyle} className="flex-row">
       {columns.map(({ cells, width, dateLabel, isPlannedDay, isPreCalibration }, index) => {
@@ -108,6 +116,19 @@ function GridRow({ sizeGBq }: { sizeGBq: number }): ReactNode {
   );
 }
 
+/** Key it by `rowCount`: FlashList throws if its data changes in a transition, as when hours are typed. */
+function GridRows({ rowCount }: { rowCount: number }): ReactNode {
+  return (
+    <FlashList
+      data={range(rowCount)}
+      renderItem={({ item }) => <GridRow rowIndex={item} />}
+      scrollEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
 export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: GridTableProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -124,6 +145,14 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
     gap: GRID_SIZES.gap,
   };
   const plannedDayOffset = viewportWidth === 0 ? 0 : getPlannedDayOffset(columns, viewportWidth);
+
+  // The columns around the planned day render at once, and those scrolled out of view follow.
+  const deferredColumns = useDeferredValue(columns);
+  const renderedColumns = columns.map((column, index) =>
+    isColumnInView(columns, index, plannedDayOffset, viewportWidth)
+      ? column
+      : (deferredColumns[index] ?? column),
+  );
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: plannedDayOffset, animated: false });
@@ -144,21 +173,22 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
           style={{ width: sumColumnWidths(columns), height: rowHeight * (sizesGBq.length + 1) }}
         >
           <View style={rowStyle} className="flex-row">
-            {columns.map((column, index) => (
+            {renderedColumns.map((column, index) => (
               <ColumnHeader key={index} column={column} />
             ))}
           </View>
           {/* Only the screen scrolls vertically, so the fixed size column always lines up with its rows. */}
           <RowContext
-            value={{ columns, nearestCell: grid.nearestCell, selectedSizeGBq, rowStyle, onPressCell }}
+            value={{
+              columns: renderedColumns,
+              nearestCell: grid.nearestCell,
+              sizesGBq,
+              selectedSizeGBq,
+              rowStyle,
+              onPressCell,
+            }}
           >
-            <FlashList
-              data={sizesGBq}
-              renderItem={({ item }) => <GridRow sizeGBq={item} />}
-              scrollEnabled={false}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
-            />
+            <GridRows key={sizesGBq.length} rowCount={sizesGBq.length} />
           </RowContext>
         </View>
       </ScrollView>
