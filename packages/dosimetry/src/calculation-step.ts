@@ -63,12 +63,13 @@ export function evaluateFormula<const Operands extends readonly number[]>(
 
   // Printing costs far more than calculating and most steps are never shown, so the text is made on demand.
   let result: string | undefined;
+  let expression: string | undefined;
   const getResult = (): string => (result ??= formatQuantity(value, kind));
   const step = {
     description,
     symbol,
     get expression(): string {
-      return substituteOperands(formula, value, getResult());
+      return (expression ??= substituteOperands(formula, value, getResult()));
     },
     get result(): string {
       return getResult();

@@ -88,8 +88,12 @@ function checkItem(
     assay,
     adminAt,
     activityGBq: delivered.value,
-    likelyCauses:
-      deviation.severity === 'danger' ? findLikelyCauses(reading, item, allItems, input.treatmentAt) : [],
+    // The search compares the reading with every other item, so it runs only for the one on screen.
+    get likelyCauses(): LikelyCause[] {
+      return deviation.severity === 'danger'
+        ? findLikelyCauses(reading, item, allItems, input.treatmentAt)
+        : [];
+    },
     steps: [
       ...listConversionSteps(reading, 'Reading'),
       ...listConversionSteps(residualReading, 'Residual reading'),

@@ -5,7 +5,6 @@ import { getLocalTime, parseCalendarDate } from '../time/calendar';
 
 const DATE_PATTERNS = {
   weekday: 'EEE',
-  weekdayLong: 'EEEE',
   day: 'EEE d',
   dayMonth: 'EEE d MMM',
   full: 'EEE d MMM yyyy',

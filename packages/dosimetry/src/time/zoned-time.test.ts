@@ -51,12 +51,23 @@ describe('resolveLocalDateTime', () => {
     expect(resolveLocalDateTime(localDateTime, timeZone)).toBe(`${localDateTime}:00${expectedOffset}`);
   });
 
+  it.each(['2028-02-29T23:59', '2027-12-31T00:00'])(
+    'accepts the last day of a month, %s',
+    (localDateTime) => {
+      expect(resolveLocalDateTime(localDateTime, 'UTC')).toBe(`${localDateTime}:00+00:00`);
+    },
+  );
+
   it('uses the new offset from the first minute after a gap', () => {
     expect(resolveLocalDateTime('2027-03-28T03:00', 'Europe/Berlin')).toBe('2027-03-28T03:00:00+02:00');
   });
 
   it.each([
+    '2027-02-29T10:00',
     '2027-02-30T10:00',
+    '2027-04-31T10:00',
+    '2027-01-00T10:00',
+    '2027-01-20T10:60',
     '2027-01-20T24:00',
     '2027-13-01T10:00',
     '2027-01-20',

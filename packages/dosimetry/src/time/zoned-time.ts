@@ -1,5 +1,6 @@
 import { format } from 'date-fns-tz/format';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
+import { lru } from 'tiny-lru';
 import type { CalibrationSchedule } from '../constants';
 
 // date-fns-tz supplies only the UTC offset at an instant. Its wall-clock conversions pass through the
@@ -8,10 +9,14 @@ import type { CalibrationSchedule } from '../constants';
 const MS_PER_MINUTE = 60_000;
 const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 86_400_000;
-const LOCAL_DATE_TIME = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$/;
-const OFFSET_DATE_TIME = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(:[0-5]\d(\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)$/;
+const WALL_CLOCK = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d`;
+const LOCAL_DATE_TIME = new RegExp(`^${WALL_CLOCK}$`);
+const OFFSET_DATE_TIME = new RegExp(String.raw`^${WALL_CLOCK}(:[0-5]\d(\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)$`);
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
 const knownTimeZones = new Set<string>();
+/** An `Intl` lookup is slow, and every render of a picker asks for the same few dozen instants. */
+const utcOffsetCache = lru<string>(500);
 
 /** Whether this device's time zone database has `timeZone`. */
 export function isKnownTimeZone(timeZone: string): boolean {
@@ -29,20 +34,20 @@ function getUtcOffset(epochMs: number, timeZone: string): string {
   if (!isKnownTimeZone(timeZone)) {
     throw new RangeError(`timeZone (${timeZone}) must be an IANA time zone`);
   }
-  return format(epochMs, 'xxx', { timeZone });
+  const cacheKey = `${timeZone} ${epochMs}`;
+  const utcOffset = utcOffsetCache.get(cacheKey) ?? format(epochMs, 'xxx', { timeZone });
+  utcOffsetCache.set(cacheKey, utcOffset);
+  return utcOffset;
 }
 
 /** False for a date that `Date.parse` would roll over, such as 30 February. */
-function isRealDateTime(localDateTime: string): boolean {
-  return new Date(`${localDateTime}:00Z`).toJSON()?.startsWith(localDateTime) === true;
-}
-
-function isOffsetDateTime(text: string): boolean {
-  return OFFSET_DATE_TIME.test(text) && isRealDateTime(text.slice(0, 16));
+function isDayInMonth(dateTime: string): boolean {
+  const day = Number(dateTime.slice(8, 10));
+  return day <= SHORTEST_MONTH_DAY_COUNT || new Date(dateTime.slice(0, 10)).getUTCDate() === day;
 }
 
 export function assertDateTime(name: string, dateTime: string): void {
-  if (!isOffsetDateTime(dateTime)) {
+  if (!OFFSET_DATE_TIME.test(dateTime) || !isDayInMonth(dateTime)) {
     throw new RangeError(`${name} (${dateTime}) must be an ISO datetime with a UTC offset`);
   }
 }
@@ -62,7 +67,7 @@ export function convertToZonedDateTime(instant: string | number, timeZone: strin
 
 /** Returns null for a time in a daylight-saving gap. A repeated time takes its first occurrence. */
 export function resolveLocalDateTime(localDateTime: string, timeZone: string): string | null {
-  if (!LOCAL_DATE_TIME.test(localDateTime) || !isRealDateTime(localDateTime)) {
+  if (!LOCAL_DATE_TIME.test(localDateTime) || !isDayInMonth(localDateTime)) {
     throw new RangeError(`localDateTime (${localDateTime}) must be a valid YYYY-MM-DDTHH:mm`);
   }
 

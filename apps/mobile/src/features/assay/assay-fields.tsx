@@ -8,6 +8,7 @@ import {
   isPlausibleInterval,
 } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Case } from '../../store/cases/case-schema';
 import { Card } from '../../ui/card';
 import { Expander } from '../../ui/expander';
@@ -79,6 +80,8 @@ function ReadingFields({
   savedCase,
   onChange,
 }: ReadingFieldsProps): ReactNode {
+  // The handler keeps its identity, so a keystroke renders neither the time nor the unit control.
+  const changeForm = useLatestCallback((changes: Partial<ReadingForm>) => onChange({ ...form, ...changes }));
   return (
     <>
       <FieldRow>
@@ -88,20 +91,20 @@ function ReadingFields({
           value={form.text}
           hint={hint}
           error={error}
-          onChangeText={(text) => onChange({ ...form, text })}
+          onChangeText={(text) => changeForm({ text })}
         />
         <DateTimeField
           label={timeLabel}
           value={form.measuredAt}
           savedCase={savedCase}
-          onChange={(measuredAt) => onChange({ ...form, measuredAt })}
+          onChange={(measuredAt) => changeForm({ measuredAt })}
         />
       </FieldRow>
       <SegmentedControl
         accessibleName={`Unit of ${activityLabel.toLowerCase()}`}
         options={UNIT_OPTIONS}
         value={form.unit}
-        onChange={(unit) => onChange({ ...form, unit })}
+        onChange={(unit) => changeForm({ unit })}
         isOnCard
       />
     </>

@@ -1,14 +1,15 @@
 import { getLocalDate } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
+import memoize from 'lodash/memoize';
 import type { Report, ReportOptions } from '../../services/services';
 import type { Case } from '../../store/cases/case-schema';
 import { createConstantsSection, createWarningsSection } from './note-sections';
 import { createOrderSection } from './order-section';
 import { createPlanSection } from './plan-section';
 import { joinBlocks, type Block } from './report-blocks';
-import { createReportContext, type ReportContext } from './report-context';
+import { evaluateNumberedCase, type ReportContext } from './report-context';
 import { createFooter, createHeader, createTotals } from './report-frame';
-import { MOST_COMPACT_LAYOUT, PAGE_HEIGHT_PX, REPORT_LAYOUTS } from './report-layouts';
+import { MOST_COMPACT_LAYOUT, PAGE_HEIGHT_PX, REPORT_LAYOUTS, type ReportLayout } from './report-layouts';
 import { createStyles } from './report-styles';
 import { createWorkingSection } from './working-section';
 
@@ -39,13 +40,17 @@ function createPage(context: ReportContext): Block {
 }
 
 function renderHtml(savedCase: Case, options: ReportOptions): string {
+  const getResult = memoize((isDense: boolean) => evaluateNumberedCase(savedCase, isDense));
+  const layOutPage = (layout: ReportLayout): Block =>
+    createPage({ ...getResult(layout.isDense), ...options, savedCase, layout });
+
   for (const layout of REPORT_LAYOUTS) {
-    const page = createPage(createReportContext(savedCase, options, layout));
+    const page = layOutPage(layout);
     if (page.heightPx <= PAGE_HEIGHT_PX) {
       return page.html;
     }
   }
-  return createPage(createReportContext(savedCase, options, MOST_COMPACT_LAYOUT)).html;
+  return layOutPage(MOST_COMPACT_LAYOUT).html;
 }
 
 /** Only the label's letters and digits, in any script, reach the file name. */

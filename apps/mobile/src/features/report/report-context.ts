@@ -9,14 +9,10 @@ export interface ReportContext extends CaseResult, ReportOptions {
 }
 
 /** In the results each territory is named by its number, so that two with the same name stay distinct. */
-export function createReportContext(
-  savedCase: Case,
-  options: ReportOptions,
-  layout: ReportLayout,
-): ReportContext {
+export function evaluateNumberedCase(savedCase: Case, isDense: boolean): CaseResult {
   const territories = savedCase.territories.map((territory, index) => ({
     ...territory,
-    name: layout.isDense ? `#${index + 1}` : `#${index + 1} ${territory.name}`,
+    name: isDense ? `#${index + 1}` : `#${index + 1} ${territory.name}`,
   }));
-  return { ...evaluateCase({ ...savedCase, territories }), ...options, savedCase, layout };
+  return evaluateCase({ ...savedCase, territories });
 }

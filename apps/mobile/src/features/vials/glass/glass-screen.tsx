@@ -81,8 +81,8 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
     [plan, timeZone, schedule, vialSizesGBq],
   );
   const picker = useGlassPicker(context, draft.treatmentAt, initialVials);
-  // A tap updates the grid, the warnings and the footer first. What lies further down follows.
-  const deferredPicker = useDeferredValue(picker);
+  // The grid, the warnings and the footer render first. What lies further down follows.
+  const deferredPicker = useDeferredValue<GlassPicker | null>(picker, null);
   const { mode, treatmentAt, excludedCount } = picker;
   const ModeComponent = MODE_COMPONENTS[mode];
   const hoursField = useElapsedHours(
@@ -132,16 +132,20 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
       <ModeComponent picker={picker} />
       <WarningList warnings={picker.warnings} />
       <ScheduleQuestion {...orderSchedule} />
-      <ChosenOrderDetails picker={deferredPicker} />
-      <CalibrationCard
-        orderSchedule={orderSchedule}
-        calibrationAt={picker.calibrationAt}
-        timeZone={timeZone}
-        hoursField={hoursField}
-      />
-      <WorkingCard>
-        <PickerSteps picker={deferredPicker} />
-      </WorkingCard>
+      {deferredPicker && (
+        <>
+          <ChosenOrderDetails picker={deferredPicker} />
+          <CalibrationCard
+            orderSchedule={orderSchedule}
+            calibrationAt={picker.calibrationAt}
+            timeZone={timeZone}
+            hoursField={hoursField}
+          />
+          <WorkingCard>
+            <PickerSteps picker={deferredPicker} />
+          </WorkingCard>
+        </>
+      )}
     </Screen>
   );
 }

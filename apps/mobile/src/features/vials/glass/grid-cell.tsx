@@ -41,6 +41,7 @@ const APPEARANCES = {
 interface GridCellProps {
   cell: DecayGridCell;
   dateLabel: string;
+  left: number;
   width: number;
   isPlannedDay: boolean;
   isPreCalibration: boolean;
@@ -74,7 +75,7 @@ function describeCell({ cell, dateLabel, isPreCalibration, isNearest }: GridCell
 
 /** A plain Pressable: the grid mounts too many cells to give each an animated view. */
 export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode {
-  const { cell, width, isPreCalibration, isNearest, isSelected, onPress } = props;
+  const { cell, left, width, isPreCalibration, isNearest, isSelected, onPress } = props;
   const { className, color, detailColor, font } = APPEARANCES[getAppearanceName(props)];
   const detail =
     cell.doseGy === null ? formatValue(cell.deviationPct, 'deviationPct') : formatValue(cell.doseGy, 'Gy');
@@ -85,8 +86,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
       aria-checked={isSelected}
       aria-label={describeCell(props)}
       onPress={() => onPress(cell)}
-      style={{ width, zIndex: isNearest ? 1 : 0 }}
-      className={`items-center justify-center rounded-badge border active:opacity-60 ${className}`}
+      style={{ left, width, zIndex: isNearest ? 1 : 0 }}
+      className={`absolute bottom-0 top-0.5 items-center justify-center rounded-badge border active:opacity-60 ${className}`}
     >
       <Text font={font} color={color} className="leading-5 tracking-figure">
         {formatValue(cell.activityGBq, 'GBq')}
