@@ -1,16 +1,11 @@
+import mapKeys from 'lodash/mapKeys';
+import mapValues from 'lodash/mapValues';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { FONT_FAMILIES, PALETTES, RADII, SIZES, TYPE_SCALE, type Palette } from './src/ui/tokens';
 
-function mapValues<Input, Output>(
-  record: Record<string, Input>,
-  transform: (value: Input, name: string) => Output,
-): Record<string, Output> {
-  return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, transform(value, name)]));
-}
-
 function createColorVariables(palette: Palette): Record<string, string> {
-  return Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]));
+  return mapKeys(palette, (_, name) => `--color-${name}`);
 }
 
 export default {

@@ -1,9 +1,14 @@
 import { SAMPLE_CASES } from '../dev/sample-cases';
-import { CHECKED_CASE, createCase, createExtremeCase, createTerritory } from '../test/case-builders';
+import {
+  CHECKED_CASE,
+  createCase,
+  createExtremeCase,
+  createTerritory,
+  TWO_TERRITORY_CASE,
+} from '../test/case-builders';
 import { ROOT_KEY, UNCONFIRMED_SCHEDULES } from '../test/stored-values';
 
 const cases = Object.values(SAMPLE_CASES);
-const glassPlan = { ...SAMPLE_CASES.glass, vialOrder: null };
 const extremeCase = createExtremeCase();
 const largestCase = createCase({
   lungShuntPct: 99,
@@ -47,7 +52,17 @@ export async function swipeCaseRow(app, label = 'Teaching example') {
   await app.page.mouse.up();
 }
 
-const glassPicker = { path: '/vials/glass', draftCase: glassPlan };
+/** Makes the next screen that reads the phone's time zone throw, and silences React's report of it. */
+function breakTimeZoneLookup(app) {
+  return app.page.evaluate(() => {
+    console.error = () => {};
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => {
+      throw new RangeError('timeZone is unavailable');
+    };
+  });
+}
+
+const glassPicker = { path: '/vials/glass', draftCase: TWO_TERRITORY_CASE };
 
 /** Every screen and state: what is stored, which route opens, and what the user then does. */
 export const SCREEN_STATES = {
@@ -55,28 +70,28 @@ export const SCREEN_STATES = {
   disclaimer: { storedValues: {} },
   'calculate-new': {},
   'calculate-blocked': { actions: [pressButton('Vials')] },
-  'calculate-filled': { draftCase: glassPlan },
+  'calculate-filled': { draftCase: TWO_TERRITORY_CASE },
   'calculate-ordered': { draftCase: SAMPLE_CASES.glass },
   'calculate-saved': { draftCase: SAMPLE_CASES.resin, actions: [pressButton('Save')] },
   'calculate-missing-label': {
-    draftCase: { ...glassPlan, label: '' },
+    draftCase: { ...TWO_TERRITORY_CASE, label: '' },
     prefs: { use24h: false },
     actions: [pressButton('Save')],
   },
   'calculate-warnings': { draftCase: extremeCase, cases: [extremeCase] },
   'calculate-ten-territories': { draftCase: extremeCase, actions: [scrollToText(/^Territories$/)] },
   'calculate-largest': { draftCase: largestCase },
-  'calculate-discard': { draftCase: glassPlan, actions: [pressButton('Discard')] },
+  'calculate-discard': { draftCase: TWO_TERRITORY_CASE, actions: [pressButton('Discard')] },
   'territory-blank': { actions: [pressButton('Territory 1')] },
-  'territory-partition': { path: '/territory/lobe', draftCase: glassPlan },
+  'territory-partition': { path: '/territory/lobe', draftCase: TWO_TERRITORY_CASE },
   'territory-working': {
     path: '/territory/lobe',
-    draftCase: glassPlan,
+    draftCase: TWO_TERRITORY_CASE,
     actions: [pressButton('Show working'), scrollToText('Show working')],
   },
   'territory-invalid': {
     path: '/territory/lobe',
-    draftCase: glassPlan,
+    draftCase: TWO_TERRITORY_CASE,
     actions: [fillFields({ 'Tumour volume': '2600' })],
   },
   'territory-largest': { path: '/territory/t1', draftCase: largestCase, actions: [scrollToText(/^Lungs$/)] },
@@ -111,6 +126,15 @@ export const SCREEN_STATES = {
     path: '/vials/glass',
     draftCase: SAMPLE_CASES.withWarning,
     actions: [pressButton('Add another vial'), scrollToText('Vials for Left lobe')],
+  },
+  'glass-leave': {
+    ...glassPicker,
+    actions: [
+      chooseOption('2.32 GBq'),
+      pressButton('Next: Segment 4'),
+      chooseOption('1.39 GBq'),
+      pressButton('Back'),
+    ],
   },
   'glass-ten-territories': { path: '/vials/glass', draftCase: extremeCase },
   'calibration-question': {
@@ -191,6 +215,7 @@ export const SCREEN_STATES = {
   'lung-mass': { path: '/lung-mass' },
   'self-check': { path: '/self-check' },
   about: { path: '/about' },
+  'screen-error': { draftCase: TWO_TERRITORY_CASE, actions: [breakTimeZoneLookup, pressButton('Vials')] },
   'case-not-found': { path: '/case/missing' },
 };
 

@@ -41,6 +41,9 @@ export function createCase(overrides = {}) {
   return buildCase(fields, calculatePlan(fields), undefined, fields.createdAt);
 }
 
+/** The sample glass case before any vial is chosen. */
+export const TWO_TERRITORY_CASE = { ...SAMPLE_CASES.glass, vialOrder: null };
+
 /** The sample glass case with a reading that fits the next week's vial. */
 export const CHECKED_CASE = {
   ...SAMPLE_CASES.glass,

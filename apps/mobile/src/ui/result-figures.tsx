@@ -23,7 +23,8 @@ export interface ResultFigures {
 }
 
 /** The figures bypass the card's frame, so a keystroke renders their text and none of the views around it. */
-export const [FiguresContext, useFigures] = createRequiredContext<ResultFigures>('FiguresContext');
+const [FiguresContext, useFigures] = createRequiredContext<ResultFigures>('FiguresContext');
+export { FiguresContext };
 
 interface Appearance {
   isCompact: boolean;

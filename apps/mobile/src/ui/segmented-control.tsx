@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { playHaptic } from './haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -22,6 +23,8 @@ export function SegmentedControl<Value>({
   isOnCard,
 }: SegmentedControlProps<Value>): ReactNode {
   const variant = useIsNarrow() ? 'caption' : 'body';
+  // The handler keeps its identity, so the segments render only when the selection changes.
+  const selectValue = useLatestCallback(onChange);
   return (
     <View
       role="radiogroup"
@@ -38,7 +41,7 @@ export function SegmentedControl<Value>({
             onPress={() => {
               if (!isSelected) {
                 playHaptic('selection');
-                onChange(option.value);
+                selectValue(option.value);
               }
             }}
             className="min-h-target shrink grow justify-center p-0.5"

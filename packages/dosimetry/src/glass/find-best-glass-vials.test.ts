@@ -35,8 +35,14 @@ function searchExhaustively(candidates, requiredGBq) {
     )
     .filter((summary) => summary.isSufficient);
   const inBand = sufficient.filter((summary) => summary.isInBand);
-  inBand.sort((a, b) => a.count - b.count || a.errorGBq - b.errorGBq || a.nominalGBq - b.nominalGBq);
-  sufficient.sort((a, b) => a.errorGBq - b.errorGBq || a.count - b.count || a.nominalGBq - b.nominalGBq);
+  inBand.sort(
+    (left, right) =>
+      left.count - right.count || left.errorGBq - right.errorGBq || left.nominalGBq - right.nominalGBq,
+  );
+  sufficient.sort(
+    (left, right) =>
+      left.errorGBq - right.errorGBq || left.count - right.count || left.nominalGBq - right.nominalGBq,
+  );
   return inBand[0] ?? sufficient[0] ?? summarizeVials([], requiredGBq);
 }
 

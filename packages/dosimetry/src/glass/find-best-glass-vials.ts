@@ -27,7 +27,11 @@ function getNominalTotalGBq({ vials }: Combination): number {
 }
 
 /** The nearer combination; on a tie the one with fewer vials, then the lower nominal total. */
-function selectBetter(current: Combination | null, candidate: Combination, requiredGBq: number): Combination {
+function selectBetterCombination(
+  current: Combination | null,
+  candidate: Combination,
+  requiredGBq: number,
+): Combination {
   if (current === null) {
     return candidate;
   }
@@ -60,7 +64,7 @@ function findNearestCombination(
 
       const combination = { vials: [vial, ...partial.vials], activityGBq };
       if (remainingCount === 0) {
-        best = selectBetter(best, combination, requiredGBq);
+        best = selectBetterCombination(best, combination, requiredGBq);
       } else {
         extendCombination(combination, candidates.slice(index));
       }
@@ -109,7 +113,7 @@ export function findBestGlassVials(input: BestGlassVialsInput): ProposedVial[] {
     if (calculateDeviation(nearest.activityGBq, requiredActivityGBq).severity === 'none') {
       return nearest.vials;
     }
-    nearestAboveBand = selectBetter(nearestAboveBand, nearest, requiredActivityGBq);
+    nearestAboveBand = selectBetterCombination(nearestAboveBand, nearest, requiredActivityGBq);
   }
   return nearestAboveBand?.vials ?? [];
 }

@@ -30,7 +30,7 @@ function listRows(use24h: boolean): TableRow[] {
   ];
 }
 
-function Row({
+function ConstantRow({
   row: [label, glassValue, resinValue],
   isHeader,
 }: {
@@ -68,9 +68,9 @@ export function ConstantsTable(): ReactNode {
     <Section title="Product constants">
       <Card className="px-card pb-card">
         <DividedList>
-          <Row row={['', 'Glass', 'Resin']} isHeader />
+          <ConstantRow row={['', 'Glass', 'Resin']} isHeader />
           {listRows(use24h).map((row) => (
-            <Row key={row[0]} row={row} />
+            <ConstantRow key={row[0]} row={row} />
           ))}
         </DividedList>
         <Banner tone="info" message="Read-only. Always verify against labeling." />

@@ -7,7 +7,9 @@ import {
   type TerritoryResult,
 } from '@yttria/dosimetry';
 import escapeHtml from 'escape-html';
-import { joinParts, MODEL_LABELS } from '../shared/format-labels';
+import mapValues from 'lodash/mapValues';
+import upperFirst from 'lodash/upperFirst';
+import { COMPARTMENT_PREFIXES, joinParts, MODEL_LABELS } from '../shared/format-labels';
 import {
   createHeading,
   createParagraph,
@@ -19,7 +21,7 @@ import {
 import type { ReportContext } from './report-context';
 
 export const NOT_APPLICABLE = '—';
-const TARGET_PREFIXES = { whole: '', tumour: 'Tumour ', normal: 'Normal ' };
+const TARGET_PREFIXES = mapValues(COMPARTMENT_PREFIXES, upperFirst);
 
 export const ACTIVITY_COLUMNS: Column<{ activityGBq: number }>[] = [
   { header: 'GBq', renderCell: ({ activityGBq }) => `<b>${formatValue(activityGBq, 'GBq')}</b>` },

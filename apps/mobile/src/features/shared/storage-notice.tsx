@@ -65,7 +65,7 @@ export function StorageNotice(): ReactNode {
   const invalidRecordCount = useAppSelector((state) => state.stored.cases.invalidRecords.length);
   const isDismissed = useAppSelector((state) => state.storage.isNoticeDismissed);
 
-  async function retry(): Promise<void> {
+  async function retryStorageRead(): Promise<void> {
     if (!(await dispatch(retryRead()))) {
       showToast({
         kind: 'error',
@@ -81,7 +81,7 @@ export function StorageNotice(): ReactNode {
     return null;
   }
   const action = notice.canRetry
-    ? { label: 'Retry', onPress: retry }
+    ? { label: 'Retry', onPress: retryStorageRead }
     : { label: 'Dismiss', onPress: () => dispatch(dismissStorageNotice()) };
   return <Banner tone="warning" title={notice.title} message={notice.message} actions={[action]} />;
 }

@@ -41,11 +41,11 @@ function formatWindow({ startAt, endAt }: TreatmentWindow, treatmentAt: string, 
   return `${formatBound(startAt)} to ${isOneDay ? formatTime(endAt, use24h) : formatBound(endAt)}`;
 }
 
-function describeWindow(window: TreatmentWindow | null): string {
-  if (window === null) {
+function describeWindow(treatmentWindow: TreatmentWindow | null): string {
+  if (treatmentWindow === null) {
     return `At no time is every territory within ${LIMIT_PCT} % of its target.`;
   }
-  const isPlannedTimeInside = window.startOffsetHours <= 0 && window.endOffsetHours >= 0;
+  const isPlannedTimeInside = treatmentWindow.startOffsetHours <= 0 && treatmentWindow.endOffsetHours >= 0;
   return `Every territory stays within ${LIMIT_PCT} % of its target.${isPlannedTimeInside ? '' : ' The planned time is outside this window.'}`;
 }
 
@@ -60,8 +60,10 @@ export function TreatmentWindowCard({
     return null;
   }
 
-  const window = calculateTreatmentWindow(deliveries, treatmentAt, timeZone);
-  const farthestHours = window ? Math.max(-window.startOffsetHours, window.endOffsetHours) : 0;
+  const treatmentWindow = calculateTreatmentWindow(deliveries, treatmentAt, timeZone);
+  const farthestHours = treatmentWindow
+    ? Math.max(-treatmentWindow.startOffsetHours, treatmentWindow.endOffsetHours)
+    : 0;
   const spanHours = Math.max(1, Math.ceil(farthestHours / HOURS_PER_DAY)) * HOURS_PER_DAY;
   const curves = deliveries.map(
     (delivery) => (offsetHours: number) => calculateDeviationAtOffset(delivery, offsetHours),
@@ -86,9 +88,11 @@ export function TreatmentWindowCard({
         <Text variant="overline" color="foreground-muted">
           Treatment window
         </Text>
-        <Text variant="label">{window ? formatWindow(window, treatmentAt, use24h) : 'No common window'}</Text>
+        <Text variant="label">
+          {treatmentWindow ? formatWindow(treatmentWindow, treatmentAt, use24h) : 'No common window'}
+        </Text>
         <Text variant="caption" color="foreground-muted">
-          {describeWindow(window)}
+          {describeWindow(treatmentWindow)}
         </Text>
       </View>
       <LineChart
@@ -102,7 +106,9 @@ export function TreatmentWindowCard({
           ...(maxPct - minPct <= MAX_LABELLED_SPAN_PCT ? limitTicks : []),
         ]}
         markedXValues={[0]}
-        xBand={window ? [window.startOffsetHours, window.endOffsetHours] : undefined}
+        xBand={
+          treatmentWindow ? [treatmentWindow.startOffsetHours, treatmentWindow.endOffsetHours] : undefined
+        }
         yBand={[-LIMIT_PCT, LIMIT_PCT]}
       />
       {deliveries.length > 1 && (

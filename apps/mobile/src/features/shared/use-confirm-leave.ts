@@ -2,15 +2,19 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useConfirm } from '../../ui/confirm-sheet';
 
+const UNSAVED_ENTRIES_TEXT = {
+  title: 'Leave without saving?',
+  message: 'What you entered here has not been saved.',
+};
+
 /** Asks before the screen closes, by any means, while it has unsaved entries. */
-export function useConfirmLeave(hasUnsavedChanges: boolean): void {
+export function useConfirmLeave(hasUnsavedChanges: boolean, text = UNSAVED_ENTRIES_TEXT): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed = await confirm({
-      title: 'Leave without saving?',
-      message: 'What you entered here has not been saved.',
+      ...text,
       confirmLabel: 'Discard and leave',
       cancelLabel: 'Keep editing',
       isDestructive: true,

@@ -1,8 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Text, TextInput } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
-import { SAMPLE_CASES } from '../../../dev/sample-cases';
-import { createCase } from '../../../test/case-builders';
+import { createCase, TWO_TERRITORY_CASE } from '../../../test/case-builders';
 import {
   advanceTime,
   chooseOption,
@@ -15,8 +14,7 @@ import {
 } from '../../../test/render-app';
 
 const openWholeLobe = (options) => renderApp({ path: '/territory/t1', draftCase: createCase(), ...options });
-const openPartitionLobe = () =>
-  renderApp({ path: '/territory/lobe', draftCase: { ...SAMPLE_CASES.glass, vialOrder: null } });
+const openPartitionLobe = () => renderApp({ path: '/territory/lobe', draftCase: TWO_TERRITORY_CASE });
 
 it('shows the range of an untouched field, not an error', async () => {
   await renderApp();

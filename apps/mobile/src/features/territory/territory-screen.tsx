@@ -65,12 +65,12 @@ export function TerritoryScreen(): ReactNode {
   const { id, focus } = useLocalSearchParams<{ id: string; focus?: FieldName }>();
   const [focusRequest, setFocusRequest] = useState<FocusRequest>({ fieldName: focus });
   const isCompact = useIsResultCompact();
-  const exists = useAppSelector((state) => selectTerritoryDraft(state, id) !== undefined);
-  const [existedOnMount] = useState(exists);
-  if (!exists) {
+  const isInDraft = useAppSelector((state) => selectTerritoryDraft(state, id) !== undefined);
+  const [wasInDraftOnMount] = useState(isInDraft);
+  if (!isInDraft) {
     // A territory that has just been removed shows nothing while its screen closes.
     return (
-      !existedOnMount && (
+      !wasInDraftOnMount && (
         <UnavailableScreen
           headerTitle="Territory"
           title="Territory not found"

@@ -35,19 +35,20 @@ function validateTerritoryFields(
   territory: TerritoryDraft,
   separator: DecimalSeparator,
 ): ValidatedTerritory['fields'] {
-  const validate = (name: TerritoryFieldName): FieldResult => validateField(territory[name], name, separator);
-  const perfusedVolumeMl = validate('perfusedVolumeMl');
-  const targetDoseGy = validate('targetDoseGy');
+  const validateRequired = (name: TerritoryFieldName): FieldResult =>
+    validateField(territory[name], name, separator);
+  const perfusedVolumeMl = validateRequired('perfusedVolumeMl');
+  const targetDoseGy = validateRequired('targetDoseGy');
   if (territory.model === 'single') {
     return { perfusedVolumeMl, targetDoseGy };
   }
 
-  const tumourVolume = validate('tumourVolumeMl');
+  const tumourVolume = validateRequired('tumourVolumeMl');
   const isTumourTooLarge = (tumourVolume.value ?? 0) >= (perfusedVolumeMl.value ?? Infinity);
   const tumourVolumeMl = isTumourTooLarge
     ? { value: null, error: 'Must be less than the perfused volume.' }
     : tumourVolume;
-  return { perfusedVolumeMl, tumourVolumeMl, targetDoseGy, tnRatio: validate('tnRatio') };
+  return { perfusedVolumeMl, tumourVolumeMl, targetDoseGy, tnRatio: validateRequired('tnRatio') };
 }
 
 function validateTerritory(

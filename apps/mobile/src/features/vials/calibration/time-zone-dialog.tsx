@@ -43,8 +43,8 @@ export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
   const { clock } = useServices();
   const [entries] = useState(() => listTimeZones([props.selectedTimeZone, clock.getTimeZone()]));
   const { text, setText, query } = useSearchQuery();
-  const cancel = (): void => props.onClose(null);
-  useBackHandler(cancel);
+  const dismissDialog = (): void => props.onClose(null);
+  useBackHandler(dismissDialog);
   if (use(DialogClosingContext)) {
     return null;
   }
@@ -54,10 +54,10 @@ export function TimeZoneDialog(props: TimeZoneDialogProps): ReactNode {
       role="dialog"
       collapsable={false}
       aria-label="Time zone"
-      onAccessibilityEscape={cancel}
+      onAccessibilityEscape={dismissDialog}
       className="flex-1 bg-background"
     >
-      <Header title="Time zone" onBack={cancel} />
+      <Header title="Time zone" onBack={dismissDialog} />
       <View className="px-margin pb-1.5 pt-gap">
         <SearchField placeholder="Search by city or country" value={text} onChangeText={setText} />
       </View>

@@ -51,7 +51,7 @@ function OptionHeading({
   );
 }
 
-function Shortfall({ vial }: { vial: CalibrationOption['insufficientVial'] }): ReactNode {
+function ShortfallNote({ vial }: { vial: CalibrationOption['insufficientVial'] }): ReactNode {
   return (
     vial && (
       <Text variant="caption" color="foreground-muted">
@@ -83,7 +83,7 @@ export function CalibrationOptionCard({
       <Card className="gap-2 p-card">
         <OptionHeading option={option} isSelected={false} />
         <Banner tone="neutral" message="No single vial suffices; consider multiple vials" actions={actions} />
-        <Shortfall vial={insufficientVial} />
+        <ShortfallNote vial={insufficientVial} />
       </Card>
     );
   }
@@ -116,7 +116,7 @@ export function CalibrationOptionCard({
         {delivery.severity !== 'none' && (
           <Banner tone={delivery.severity} message={EXCESS_MESSAGES[delivery.severity]} />
         )}
-        <Shortfall vial={insufficientVial} />
+        <ShortfallNote vial={insufficientVial} />
       </Touchable>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { SAMPLE_CASES } from '../../../../dev/sample-cases';
-import { createCase, createTerritory } from '../../../../test/case-builders';
+import { createCase, createTerritory, TWO_TERRITORY_CASE } from '../../../../test/case-builders';
 import {
   advanceTime,
   chooseOption,
@@ -11,9 +11,7 @@ import {
   restartApp,
 } from '../../../../test/render-app';
 
-const TWO_TERRITORY_PLAN = { ...SAMPLE_CASES.glass, vialOrder: null };
-
-async function openMode(mode, draftCase = TWO_TERRITORY_PLAN) {
+async function openMode(mode, draftCase = TWO_TERRITORY_CASE) {
   const services = await renderApp({ path: '/vials/glass', draftCase });
   await chooseOption(mode);
   return services;

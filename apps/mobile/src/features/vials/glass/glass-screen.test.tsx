@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { SAMPLE_CASES } from '../../../../dev/sample-cases';
-import { createCase, createTerritory } from '../../../../test/case-builders';
+import { createCase, createTerritory, TWO_TERRITORY_CASE } from '../../../../test/case-builders';
 import {
   chooseOption,
   fillFields,
@@ -9,8 +9,6 @@ import {
   pressButton,
   renderApp,
 } from '../../../../test/render-app';
-
-const TWO_TERRITORY_PLAN = { ...SAMPLE_CASES.glass, vialOrder: null };
 
 const openPicker = (draftCase = createCase()) => renderApp({ path: '/vials/glass', draftCase });
 const chooseCell = (sizeGBq, date = 'Wed 20 Jan') =>
@@ -65,7 +63,7 @@ describe('delivered dose', () => {
 
 describe('the grid', () => {
   it('reads out a cell’s activity, dose, size, date and match', async () => {
-    await openPicker(TWO_TERRITORY_PLAN);
+    await openPicker(TWO_TERRITORY_CASE);
 
     expect(getControl('radio', /nearest/)).toHaveAccessibleName(
       '2.34 GBq, 204.3 Gy, 3 GBq vial on Mon 18 Jan, −0.3 %, within 10 %, nearest',
@@ -126,7 +124,7 @@ describe('the grid', () => {
 
 describe('confirming', () => {
   it('orders a vial from its own week for each territory', async () => {
-    await openPicker(TWO_TERRITORY_PLAN);
+    await openPicker(TWO_TERRITORY_CASE);
 
     await chooseCell(5);
     await pressButton('Next: Segment 4');
@@ -171,6 +169,39 @@ describe('confirming', () => {
     await chooseOption(/^Right lobe/);
 
     expect(screen.getByText('3.45 GBq · 93.3 mCi · lung 10.4 Gy')).toBeVisible();
+  });
+});
+
+describe('leaving', () => {
+  async function changeOrderAndGoBack() {
+    await openPicker(SAMPLE_CASES.glass);
+    await chooseCell(7);
+    await pressButton('Back');
+  }
+
+  it('keeps a changed order of several vials when the user stays', async () => {
+    await changeOrderAndGoBack();
+
+    await pressButton('Keep editing');
+
+    expect(getControl('radio', / 7 GBq vial on Wed 20 Jan/)).toBeChecked();
+  });
+
+  it('leaves the attached order when the user discards the change', async () => {
+    await changeOrderAndGoBack();
+
+    await pressButton('Discard and leave');
+
+    expect(screen.getByText('Right lobe · 5 GBq')).toBeVisible();
+  });
+
+  it('does not ask after the vials were only looked at', async () => {
+    await openPicker(SAMPLE_CASES.glass);
+    await chooseOption(/^Segment 4/);
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
   });
 });
 

@@ -4,7 +4,7 @@ import {
   listCalibrationOptions,
   PRODUCT_CONSTANTS,
 } from '@yttria/dosimetry';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '../../../services/services-context';
 import { createGlassOrder } from '../../../store/cases/create-order';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,6 +16,7 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { formatCount } from '../../shared/format-labels';
 import { getLimitGroup, listOrderGroups } from '../../shared/step-groups';
 import { TreatmentWindowCard } from '../../shared/treatment-window-card';
+import { useConfirmLeave } from '../../shared/use-confirm-leave';
 import { WarningList } from '../../shared/warning-list';
 import { StepGroupList, WorkingCard } from '../../shared/working-card';
 import { CalibrationCard } from '../calibration/calibration-card';
@@ -42,6 +43,11 @@ const MODE_OPTIONS = [
 ] as const;
 
 const MODE_COMPONENTS = { grid: DecayGridMode, target: ByDateMode, bestFit: BestFitMode };
+
+const UNCONFIRMED_ORDER_TEXT = {
+  title: 'Leave without confirming?',
+  message: 'The vials you chose here are not part of the case until you confirm the order.',
+};
 
 function PickerSteps({ picker }: { picker: GlassPicker }): ReactNode {
   const { mode, order, warnings, sundayCalibrations } = picker;
@@ -92,6 +98,9 @@ function GlassPickerView({ plan, draft, initialOrder, isRecheck }: PickerProps):
     picker.setTreatmentAtFromHours,
   );
   const confirmOrder = useConfirmOrder(plan, orderSchedule, hoursField);
+  const [orderOnMount] = useState(draft.vialOrder);
+  const isOrderConfirmed = draft.vialOrder !== orderOnMount;
+  useConfirmLeave(picker.hasUnconfirmedChoices && !isOrderConfirmed, UNCONFIRMED_ORDER_TEXT);
 
   function confirmVials(): void {
     const attachedVials = isRecheck || treatmentAt !== draft.treatmentAt ? [] : initialVials;

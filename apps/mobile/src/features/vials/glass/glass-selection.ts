@@ -1,4 +1,5 @@
 import { getLocalDate, type Plan } from '@yttria/dosimetry';
+import isEqual from 'lodash/isEqual';
 import type { GlassVial } from '../../../store/cases/order-schema';
 
 export type GlassMode = GlassVial['mode'];
@@ -92,4 +93,11 @@ export function mergeProposal(proposal: readonly VialChoice[], choices: readonly
   const isEdited = ({ territoryId }: VialChoice): boolean =>
     territoryId !== null && listTargetChoices(choices, territoryId).some(({ mode }) => mode !== 'bestFit');
   return [...proposal.filter((choice) => !isEdited(choice)), ...choices.filter(isEdited)];
+}
+
+/** Whether the two lists name the same vials, in any order and from any mode. */
+export function areChoicesEqual(left: readonly VialChoice[], right: readonly VialChoice[]): boolean {
+  const listKeys = (choices: readonly VialChoice[]): string[] =>
+    choices.map((choice) => `${choice.territoryId} ${choice.nominalGBq} ${choice.calibrationDate}`).sort();
+  return isEqual(listKeys(left), listKeys(right));
 }

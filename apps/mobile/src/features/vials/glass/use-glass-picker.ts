@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { GlassVial } from '../../../store/cases/order-schema';
 import { evaluateSelection, type SelectionContext, type SelectionResult } from './evaluate-selection';
 import {
+  areChoicesEqual,
   createSelection,
   removeChoice,
   setChoice,
@@ -13,6 +14,8 @@ import {
 
 export interface GlassPicker
   extends SelectionContext, SelectionResult, Pick<GlassSelection, 'mode' | 'treatmentAt' | 'vialIndex'> {
+  /** True for a changed order of several vials. A single vial is one tap to choose again. */
+  hasUnconfirmedChoices: boolean;
   setMode: (mode: GlassMode) => void;
   /** Moves the treatment. The calibration shown follows it unless a vial fixes it. */
   setTreatmentAt: (treatmentAt: string) => void;
@@ -39,6 +42,7 @@ export function useGlassPicker(
   const [selection, setSelection] = useState(() =>
     createSelection(context.plan, initialTreatmentAt, initialVials),
   );
+  const [initialChoices] = useState(selection.choices);
   const result = useMemo(() => evaluateSelection(selection, context), [selection, context]);
   const { mode, territoryId } = selection;
   const vialIndex = Math.min(selection.vialIndex, result.delivery?.vials.length ?? 0);
@@ -72,6 +76,8 @@ export function useGlassPicker(
     mode,
     treatmentAt: selection.treatmentAt,
     vialIndex,
+    hasUnconfirmedChoices:
+      selection.choices.length > 1 && !areChoicesEqual(selection.choices, initialChoices),
     selectTarget,
     setMode: (nextMode) =>
       updateSelection({
