@@ -25,3 +25,11 @@ test('a swipe reveals Delete, which asks before it deletes', async ({ app }) => 
 
   await expect(app.getText('No saved cases yet — create one in Calculate.')).toBeVisible();
 });
+
+test('a search narrows the list', async ({ app, page }) => {
+  await app.open({ path: '/cases', cases: Object.values(SAMPLE_CASES) });
+
+  await page.getByRole('searchbox').pressSequentially('teach');
+
+  await expect(app.getControl('button', 'Summary and PDF of')).toHaveAccessibleName(/Teaching example$/);
+});

@@ -68,10 +68,12 @@ export function ChipScroller<Value>({
     chipOffsets.current[index] = x;
   }
 
-  useEffect(() => {
+  const scrollToSelected = useLatestCallback(() => {
     const x = Math.max(0, (chipOffsets.current[selectedIndex] ?? 0) - SIZES.target);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedIndex, isMotionReduced]);
+  });
+
+  useEffect(() => scrollToSelected(), [selectedIndex, scrollToSelected]);
 
   return (
     <View className="-mx-margin -my-1.5">
@@ -80,6 +82,8 @@ export function ChipScroller<Value>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        // A tick widens its chip, which can push the selected one past the edge.
+        onContentSizeChange={scrollToSelected}
       >
         <View role="radiogroup" aria-label={accessibleName} className="flex-row gap-2 px-margin">
           {options.map((option, index) => (

@@ -1,6 +1,7 @@
 import { splitSubscripts } from '@yttria/dosimetry';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { insertNoBreakSpaces } from './no-break-spaces';
 import { Text, type TextProps } from './text';
 
 // With large text Android stretches an inline view upwards, so the text is held at its bottom.
@@ -19,7 +20,7 @@ export function FormulaText({ formula, children, ...props }: TextProps & { formu
             </Text>
           </View>
         ) : (
-          text
+          insertNoBreakSpaces(text)
         ),
       )}
       {children}

@@ -33,7 +33,7 @@ function ResultFrame({
   const { color, mutedColor } = getResultColors(isDanger);
   const appearance = { isCompact, isDanger, isNarrow: useIsNarrow() };
   const figureRow = (
-    <View className="min-h-target flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-target flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <View className="flex-row items-baseline gap-1.5">
         <MainFigure title={title} appearance={appearance} />
       </View>

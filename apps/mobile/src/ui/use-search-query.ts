@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useState } from 'react';
 
 /** Long enough to skip the intermediate lists of fast typing, and too short to read as a wait. */
 const DEBOUNCE_MS = 50;
@@ -13,6 +12,12 @@ interface SearchQuery {
 
 export function useSearchQuery(): SearchQuery {
   const [text, setText] = useState('');
-  const [query] = useDebounce(text, DEBOUNCE_MS);
+  const [query, setQuery] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(text), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
   return { text, setText, query };
 }

@@ -118,9 +118,7 @@ function DraftEditor(): ReactNode {
       </Anchor>
       <Card>
         <TreatmentFields />
-        <Anchor name="label">
-          <LabelField inputRef={labelRef} isRequired={isLabelRequired} />
-        </Anchor>
+        <LabelField inputRef={labelRef} isRequired={isLabelRequired} />
       </Card>
       <DraftWorking />
     </Screen>

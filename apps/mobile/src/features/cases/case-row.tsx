@@ -74,7 +74,7 @@ function CaseCard(): ReactNode {
               ))}
             </View>
           </View>
-          <Figure>{total}</Figure>
+          <Figure className="shrink-0">{total}</Figure>
         </Touchable>
         <IconButton
           icon="document"

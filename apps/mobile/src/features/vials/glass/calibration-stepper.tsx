@@ -4,6 +4,7 @@ import { Anchor } from '../../../ui/anchor';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { useIsNarrow } from '../../../ui/use-font-scale';
 import { useCaseClock } from '../../shared/use-case-clock';
 import { usePickWallClock } from '../../shared/use-pick-wall-clock';
 import type { GlassPicker } from './use-glass-picker';
@@ -11,6 +12,7 @@ import type { GlassPicker } from './use-glass-picker';
 export function CalibrationStepper({ picker }: { picker: GlassPicker }): ReactNode {
   const { calibrationDate, calibrationAt, schedule, setCalibrationDate } = picker;
   const { formatClocks } = useCaseClock(picker.timeZone);
+  const isNarrow = useIsNarrow();
   const pickWallClock = usePickWallClock(schedule.timeZone);
 
   async function pickCalibrationDate(): Promise<void> {
@@ -35,7 +37,7 @@ export function CalibrationStepper({ picker }: { picker: GlassPicker }): ReactNo
           Calibrated {formatDate(calibrationDate, 'dayMonth')}
         </Text>
         {calibrationAt !== null && (
-          <Text variant="caption" color="foreground-muted" className="text-center">
+          <Text variant={isNarrow ? 'small' : 'caption'} color="foreground-muted" className="text-center">
             {formatClocks({ calibrationAt, calibrationTimeZone: schedule.timeZone })}
           </Text>
         )}
