@@ -6,6 +6,12 @@ import { test } from './app-fixture';
 
 const openPicker = (app, options) => app.open({ path: '/vials/glass', draftCase: createCase(), ...options });
 
+/** The preview selects the field's text in a timer after focus, which would swallow earlier digits. */
+async function focusHoursField(app) {
+  await app.getControl('textbox', 'Hours after calibration').focus();
+  await app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 test('the grid opens with a late planned day in view', async ({ app }) => {
   await openPicker(app, { draftCase: createCase({ treatmentAt: '2027-01-23T10:00:00-06:00' }) });
 
@@ -22,7 +28,7 @@ test('a week step reaches the columns that are out of view', async ({ app }) => 
 
 test('typed hours move the custom sizes to a page with fewer rows', async ({ app, page }) => {
   await openPicker(app, { prefs: { useCustomVialSizes: true } });
-  await app.getControl('textbox', 'Hours after calibration').selectText();
+  await focusHoursField(app);
 
   await page.keyboard.type('192.3');
 
@@ -32,7 +38,7 @@ test('typed hours move the custom sizes to a page with fewer rows', async ({ app
 test('an order is not confirmed before its figures follow the typed hours', async ({ app, page }) => {
   await openPicker(app);
   await app.chooseOption(/ 5 GBq vial on Wed 20 Jan/);
-  await app.getControl('textbox', 'Hours after calibration').selectText();
+  await focusHoursField(app);
 
   await app.getControl('button', 'Confirm order').evaluate(async (button) => {
     document.execCommand('insertText', false, '64.1');
