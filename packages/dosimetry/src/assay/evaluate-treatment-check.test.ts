@@ -5,6 +5,7 @@ import {
   createPlanInput,
   createTerritory,
   createTwoTerritoryInput,
+  createVial,
   JANUARY_10_CALIBRATION,
   JANUARY_17_CALIBRATION,
   LOBE_VIAL,
@@ -157,6 +158,19 @@ describe('likely causes', () => {
     ['nothing for a matching reading', { segmentVial: createAssay(1.13) }, []],
   ])('names %s', (_, assays, expectedCauses) => {
     expect(evaluateGlassCase(assays).check.items[0].likelyCauses).toMatchObject(expectedCauses);
+  });
+
+  it('skips an adjacent week in which the calibration time does not exist', () => {
+    const calibrationAt = '2027-03-07T02:30:00-05:00';
+
+    const { check } = evaluateCase({
+      ...createPlanInput(),
+      treatmentAt: calibrationAt,
+      vialOrder: { product: 'glass', vials: [createVial({ calibrationAt })] },
+      assays: { v1: createAssay(18.3, 'GBq', calibrationAt) },
+    });
+
+    expect(check.items[0].likelyCauses).toEqual([]);
   });
 
   it.each([

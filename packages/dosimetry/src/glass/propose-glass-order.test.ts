@@ -47,3 +47,17 @@ it('compares the weekdays within a week either side', () => {
 it('leaves out days that are past in the case’s zone', () => {
   expect(listComparedDays('2027-01-20T03:00:00Z')).toEqual([19, 20, 21, 22, 25, 26, 27]);
 });
+
+it('leaves out a weekday on which the treatment time does not exist', () => {
+  // Clocks in Jerusalem go forward at 02:00 on Friday 26 March 2027.
+  const proposals = compareTreatmentDays({
+    ...input,
+    treatmentAt: '2027-03-24T02:30:00+02:00',
+    timeZone: 'Asia/Jerusalem',
+    now: '2027-03-24T00:00:00Z',
+  });
+
+  expect(proposals.map((proposal) => Number(proposal.treatmentAt.slice(8, 10)))).toEqual([
+    24, 25, 29, 30, 31,
+  ]);
+});

@@ -176,6 +176,14 @@ describe('order warnings', () => {
     expect(findWarning(result, 'vialAvailability')?.detail).toBe(expectedDetail);
   });
 
+  it('lists three expired calibrations without a remainder', () => {
+    const vials = [1, 2, 3].map((day) => createVial({ calibrationAt: `2027-01-0${day}T12:00:00-05:00` }));
+
+    const result = evaluateWithOrder({ vialOrder: { product: 'glass', vials } });
+
+    expect(findWarning(result, 'vialAvailability').detail).toMatch(/Sun 3 Jan calibration\.$/);
+  });
+
   it('counts expired calibrations beyond the first three', () => {
     const vials = [1, 1, 2, 3, 4].map((day) =>
       createVial({ calibrationAt: `2027-01-0${day}T12:00:00-05:00` }),
