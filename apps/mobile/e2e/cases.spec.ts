@@ -32,4 +32,5 @@ test('a search narrows the list', async ({ app, page }) => {
   await page.getByRole('searchbox').pressSequentially('teach');
 
   await expect(app.getControl('button', 'Summary and PDF of')).toHaveCount(1);
+  await expect(app.getControl('button', 'Summary and PDF of Teaching example')).toBeVisible();
 });

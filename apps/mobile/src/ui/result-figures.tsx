@@ -52,7 +52,7 @@ function MissingValueLink({ label, onPress }: ResultLink): ReactNode {
   );
 }
 
-function isSetSmall(result: ResultFigures['result'], { isCompact, isNarrow }: Appearance): boolean {
+function needsSmallFont(result: ResultFigures['result'], { isCompact, isNarrow }: Appearance): boolean {
   return isCompact || (result?.value.length ?? 0) > MAX_DISPLAY_LENGTHS[isNarrow ? 'narrow' : 'regular'];
 }
 
@@ -65,7 +65,7 @@ export function MainFigure({ title, appearance }: { title: string; appearance: A
         accessible
         role="summary"
         aria-label={describeResult(title, result)}
-        variant={isSetSmall(result, appearance) ? 'title' : 'display'}
+        variant={needsSmallFont(result, appearance) ? 'title' : 'display'}
         font="mono-semibold"
         color={color}
       >
@@ -90,7 +90,7 @@ export function SecondaryFigure({ appearance }: { appearance: Appearance }): Rea
       aria-hidden
       variant="label"
       color={getResultColors(appearance.isDanger).mutedColor}
-      className={isSetSmall(result, appearance) ? '' : 'pt-4'}
+      className={needsSmallFont(result, appearance) ? '' : 'pt-4'}
     >
       {result.secondary}
     </Figure>

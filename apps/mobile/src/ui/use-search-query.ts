@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** Long enough to skip the intermediate lists of fast typing, and too short to read as a wait. */
+/** Lets the typed letter paint before the list renders, and is too short to read as a wait. */
 const DEBOUNCE_MS = 50;
 
 interface SearchQuery {

@@ -10,6 +10,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
+import { GRID_SIZES } from '../../../ui/tokens';
 
 const APPEARANCES = {
   selected: {
@@ -86,8 +87,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
       aria-checked={isSelected}
       aria-label={describeCell(props)}
       onPress={() => onPress(cell)}
-      style={{ left, width, zIndex: isNearest ? 1 : 0 }}
-      className={`absolute bottom-0 top-0.5 items-center justify-center rounded-badge border active:opacity-60 ${className}`}
+      style={{ left, width, top: GRID_SIZES.gap, zIndex: isNearest ? 1 : 0 }}
+      className={`absolute bottom-0 items-center justify-center rounded-badge border active:opacity-60 ${className}`}
     >
       <Text font={font} color={color} className="leading-5 tracking-figure">
         {formatValue(cell.activityGBq, 'GBq')}

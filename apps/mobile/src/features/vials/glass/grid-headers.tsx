@@ -11,8 +11,8 @@ export function ColumnHeader({ column }: { column: ColumnLayout }): ReactNode {
   return (
     <View
       accessible
-      style={{ left, width }}
-      className={`absolute bottom-0 top-0.5 items-center justify-center rounded-badge ${isPlannedDay ? 'bg-foreground' : 'bg-surface'}`}
+      style={{ left, width, top: GRID_SIZES.gap }}
+      className={`absolute bottom-0 items-center justify-center rounded-badge ${isPlannedDay ? 'bg-foreground' : 'bg-surface'}`}
     >
       <Text variant="caption" font="semibold" color={isPlannedDay ? 'background' : 'foreground'}>
         {dayLabel}

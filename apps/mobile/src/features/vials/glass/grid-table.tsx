@@ -22,7 +22,7 @@ export function GridTable({ grid, sizesGBq, selectedSizeGBq, onPressCell }: Grid
   const fontScale = useFontScale();
   const rowHeight = Math.round(GRID_SIZES.row * useLineScale()) + GRID_SIZES.gap;
   const columns = useMemo(() => layOutColumns(grid.columns, fontScale), [grid, fontScale]);
-  const plannedDayOffset = getPlannedDayOffset(columns, viewportWidth);
+  const plannedDayOffset = viewportWidth === 0 ? 0 : getPlannedDayOffset(columns, viewportWidth);
 
   // The columns around the planned day render at once. Those scrolled out of view follow.
   const deferredColumns = useDeferredValue(columns, []);
